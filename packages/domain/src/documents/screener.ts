@@ -1,0 +1,81 @@
+import type { IsoDate } from '../dates';
+import type { Region } from '../markets';
+import { createParts, PART_IDS, type Parts } from '../parts';
+import type { RevisionDirection } from './scores';
+import type { Stock, UnscoredReason } from './stocks';
+
+/** `total` and `parts` are null for a stock without a score on the screener's date. */
+export interface ScreenerRow extends Stock {
+  total: number | null;
+  parts: Parts | null;
+  rank: number | null;
+  delta: number | null;
+  isInPool: boolean;
+  unscoredReason: UnscoredReason | null;
+  marketCap: number | null;
+  /** Ratios: 0.1 is 10%. */
+  revenueGrowth: number | null;
+  debtRatio: number | null;
+  /** Korea: the profit estimate's direction over four weeks. US: the target price's. */
+  revisionDirection: RevisionDirection | null;
+}
+
+/** `screeners/{region}`. The rows are one JSON string of tuples, 40% of their size as maps. */
+export interface Screener {
+  region: Region;
+  date: IsoDate;
+  rows: string;
+}
+
+function encodeRow(row: ScreenerRow) {
+  const { parts } = row;
+  return [
+    row.code,
+    row.name,
+    row.nameKo,
+    row.market,
+    row.industryId,
+    row.usGroup,
+    row.total,
+    parts && PART_IDS.map((partId) => parts[partId]),
+    row.rank,
+    row.delta,
+    Number(row.isInPool),
+    row.unscoredReason,
+    row.marketCap,
+    row.revenueGrowth,
+    row.debtRatio,
+    row.revisionDirection,
+  ] as const;
+}
+
+function decodeRow(tuple: ReturnType<typeof encodeRow>): ScreenerRow {
+  const partValues = tuple[7];
+  return {
+    code: tuple[0],
+    name: tuple[1],
+    nameKo: tuple[2],
+    market: tuple[3],
+    industryId: tuple[4],
+    usGroup: tuple[5],
+    total: tuple[6],
+    parts: partValues && createParts((partId) => Number(partValues[PART_IDS.indexOf(partId)])),
+    rank: tuple[8],
+    delta: tuple[9],
+    isInPool: tuple[10] === 1,
+    unscoredReason: tuple[11],
+    marketCap: tuple[12],
+    revenueGrowth: tuple[13],
+    debtRatio: tuple[14],
+    revisionDirection: tuple[15],
+  };
+}
+
+export function encodeScreenerRows(rows: ScreenerRow[]): string {
+  return JSON.stringify(rows.map(encodeRow));
+}
+
+export function decodeScreenerRows(encodedRows: string): ScreenerRow[] {
+  const tuples: ReturnType<typeof encodeRow>[] = JSON.parse(encodedRows);
+  return tuples.map(decodeRow);
+}
