@@ -1,0 +1,40 @@
+import type { Industry } from '@yukgak/domain/documents/market';
+import { INDUSTRY_IDS, INDUSTRY_NAMES } from '@yukgak/domain/markets';
+import { mean } from 'd3-array';
+import { round } from 'es-toolkit';
+import { hasCurrentScore, type ScoredDay } from './scoredDay';
+
+function computeRoundedMean(values: (number | undefined)[]): number | null {
+  const value = mean(values);
+  // Adding zero turns a negative zero into zero.
+  return value === undefined ? null : round(value, 1) + 0;
+}
+
+/**
+ * The mean total of each industry's pool members. `earlierDay` is the scored day of four weeks
+ * earlier, or null when there is none; `change4w` covers the members scored on both days.
+ */
+export function summarizeIndustries(day: ScoredDay, earlierDay: ScoredDay | null): Industry[] {
+  const earlierStocks = earlierDay?.methodVersion === day.methodVersion ? earlierDay.stocks : [];
+  const earlierTotals = new Map(
+    earlierStocks.filter(hasCurrentScore).map((stock) => [stock.code, stock.score.total]),
+  );
+  const poolStocks = day.stocks.filter(hasCurrentScore).filter((stock) => stock.isInPool);
+
+  return INDUSTRY_IDS.map((id) => {
+    const members = poolStocks.filter((stock) => stock.industryId === id);
+    const changes = members.map(({ code, score }) => {
+      const earlierTotal = earlierTotals.get(code);
+      return earlierTotal === undefined ? undefined : score.total - earlierTotal;
+    });
+    return {
+      id,
+      name: INDUSTRY_NAMES[id].en,
+      nameKo: INDUSTRY_NAMES[id].ko,
+      date: day.date,
+      avgScore: computeRoundedMean(members.map((member) => member.score.total)),
+      change4w: computeRoundedMean(changes),
+      memberCount: members.length,
+    };
+  });
+}
