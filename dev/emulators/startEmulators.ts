@@ -1,0 +1,102 @@
+import { mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { execa } from 'execa';
+import { CACHE_DIRECTORY } from '../paths';
+import { DEV_PROJECT_ID } from '../ports';
+import { writeEmulatorProject, type EmulatorProject } from './emulatorProject';
+import { prepareCliEnvironment } from './loopback';
+import { findProgram, SetupError } from './prerequisites';
+
+const READY_MESSAGE = 'All emulators ready';
+const DOWNLOAD_MESSAGE = 'downloading cloud-firestore-emulator';
+const FAILURE_LOG_PATH = path.join(CACHE_DIRECTORY, 'emulators.log');
+
+export interface EmulatorOptions extends EmulatorProject {
+  /** A directory written by `exportFirestore`. */
+  importDirectory?: string;
+  /** Aborting stops the emulators, also while they start. */
+  signal?: AbortSignal;
+}
+
+export interface Emulators {
+  exportFirestore(outputDirectory: string): Promise<void>;
+  stop(): Promise<void>;
+}
+
+async function createStartError(output: string): Promise<SetupError> {
+  if (output.includes(DOWNLOAD_MESSAGE)) {
+    return new SetupError(
+      'The Firestore emulator is not installed. Run: firebase setup:emulators:firestore',
+    );
+  }
+  await writeFile(FAILURE_LOG_PATH, output);
+  return new SetupError(`The emulators did not start. Their output is in ${FAILURE_LOG_PATH}.`);
+}
+
+export async function startEmulators(options: EmulatorOptions): Promise<Emulators> {
+  const { emulatorNames, ports, importDirectory, signal } = options;
+  const firebasePath = findProgram(
+    ['firebase'],
+    'Install it with: npm install -g firebase-tools@14',
+  );
+  findProgram(['java'], 'Install Java 17 or later; the Firestore emulator needs it.');
+
+  // The project sits inside the repository so that the functions resolve its node_modules.
+  const projectDirectory = path.join(CACHE_DIRECTORY, 'emulators', String(ports.bundler));
+  await writeEmulatorProject(options, projectDirectory);
+  const temporaryDirectory = await mkdtemp(path.join(tmpdir(), 'yukgak-'));
+  const runCli = execa({
+    cwd: projectDirectory,
+    env: await prepareCliEnvironment(ports, temporaryDirectory),
+    stdin: 'ignore',
+  });
+
+  // Detached, so that Ctrl-C reaches the CLI once: a second SIGINT makes it leave Java running.
+  const cli = runCli(
+    firebasePath,
+    [
+      'emulators:start',
+      `--project=${DEV_PROJECT_ID}`,
+      `--only=${emulatorNames.join(',')}`,
+      ...(importDirectory ? [`--import=${importDirectory}`] : []),
+    ],
+    {
+      detached: true,
+      reject: false,
+      all: true,
+      cancelSignal: signal,
+      killSignal: 'SIGINT',
+      forceKillAfterDelay: 30_000,
+    },
+  );
+
+  async function stop(): Promise<void> {
+    if (!signal?.aborted) cli.kill();
+    await cli;
+    await rm(projectDirectory, { recursive: true, force: true });
+    await rm(temporaryDirectory, { recursive: true, force: true });
+  }
+
+  const isReady = await new Promise<boolean>((resolve) => {
+    cli.all.on('data', (chunk: Buffer) => chunk.includes(READY_MESSAGE) && resolve(true));
+    void cli.then(() => resolve(false));
+  });
+  if (!isReady) {
+    await stop();
+    throw await createStartError((await cli).all);
+  }
+
+  return {
+    async exportFirestore(outputDirectory: string): Promise<void> {
+      await runCli(firebasePath, [
+        'emulators:export',
+        outputDirectory,
+        `--project=${DEV_PROJECT_ID}`,
+        '--only=firestore',
+        '--force',
+      ]);
+    },
+    stop,
+  };
+}
