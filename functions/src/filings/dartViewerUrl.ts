@@ -1,0 +1,3 @@
+export function buildDartViewerUrl(receiptNo: string): string {
+  return `https://dart.fss.or.kr/dsaf001/main.do?rcpNo=${encodeURIComponent(receiptNo)}`;
+}
