@@ -1,19 +1,18 @@
-const FACT_TAG_IDS = [
-  'estimatesUp',
-  'targetUp',
-  'earningsBeat',
-  'growthAccelerating',
-  'revenueGrowth',
-  'turnedProfitable',
-  'lossNarrowed',
-  'lowPer',
-  'lowPbr',
-  'lowDebt',
-  'highProfitability',
-  'steadyProfit',
-  'belowTarget',
-  'lowVolatility',
-] as const;
+type FactTagId =
+  | 'estimatesUp'
+  | 'targetUp'
+  | 'earningsBeat'
+  | 'growthAccelerating'
+  | 'revenueGrowth'
+  | 'turnedProfitable'
+  | 'lossNarrowed'
+  | 'lowPer'
+  | 'lowPbr'
+  | 'lowDebt'
+  | 'highProfitability'
+  | 'steadyProfit'
+  | 'belowTarget'
+  | 'lowVolatility';
 
 const WARNING_TAG_IDS = [
   'estimatesDown',
@@ -29,7 +28,7 @@ const WARNING_TAG_IDS = [
   'investmentCaution',
 ] as const;
 
-export type TagId = (typeof FACT_TAG_IDS)[number] | (typeof WARNING_TAG_IDS)[number];
+export type TagId = FactTagId | (typeof WARNING_TAG_IDS)[number];
 
 export function isWarningTag(tagId: TagId): boolean {
   return WARNING_TAG_IDS.some((warningTagId) => warningTagId === tagId);

@@ -27,7 +27,26 @@ export interface Screener {
   rows: string;
 }
 
-function encodeRow(row: ScreenerRow) {
+type ScreenerTuple = [
+  code: string,
+  name: string,
+  nameKo: string,
+  market: ScreenerRow['market'],
+  industryId: ScreenerRow['industryId'],
+  usGroup: ScreenerRow['usGroup'],
+  total: number | null,
+  parts: number[] | null,
+  rank: number | null,
+  delta: number | null,
+  isInPool: number,
+  unscoredReason: UnscoredReason | null,
+  marketCap: number | null,
+  revenueGrowth: number | null,
+  debtRatio: number | null,
+  revisionDirection: RevisionDirection | null,
+];
+
+function encodeRow(row: ScreenerRow): ScreenerTuple {
   const { parts } = row;
   return [
     row.code,
@@ -46,10 +65,10 @@ function encodeRow(row: ScreenerRow) {
     row.revenueGrowth,
     row.debtRatio,
     row.revisionDirection,
-  ] as const;
+  ];
 }
 
-function decodeRow(tuple: ReturnType<typeof encodeRow>): ScreenerRow {
+function decodeRow(tuple: ScreenerTuple): ScreenerRow {
   const partValues = tuple[7];
   return {
     code: tuple[0],
@@ -76,6 +95,6 @@ export function encodeScreenerRows(rows: ScreenerRow[]): string {
 }
 
 export function decodeScreenerRows(encodedRows: string): ScreenerRow[] {
-  const tuples: ReturnType<typeof encodeRow>[] = JSON.parse(encodedRows);
+  const tuples: ScreenerTuple[] = JSON.parse(encodedRows);
   return tuples.map(decodeRow);
 }
