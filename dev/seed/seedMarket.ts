@@ -1,0 +1,22 @@
+import { addDays } from '@yukgak/domain/dates';
+import { TIER_LIMITS } from '@yukgak/domain/limits';
+import { importHistory } from '@yukgak/functions/publish/importHistory';
+import type { Firestore } from 'firebase-admin/firestore';
+import type { DevMarket } from './devMarket';
+
+/** Scores and publishes the market's last 60 days through the production publisher. */
+export async function seedMarket(
+  firestore: Firestore,
+  { source, seedDate }: DevMarket,
+  log: (message: string) => void,
+): Promise<void> {
+  const range = {
+    startDate: addDays(seedDate, -TIER_LIMITS.pro.historyDayCount),
+    endDate: seedDate,
+  };
+  await importHistory(firestore, source, {
+    range,
+    onProgress: ({ region, date, completedDayCount, dayCount }) =>
+      log(`Published ${region} ${date} (${completedDayCount}/${dayCount})`),
+  });
+}
