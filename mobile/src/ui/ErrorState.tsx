@@ -1,0 +1,23 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from './EmptyState';
+
+interface ErrorStateProps {
+  title?: string;
+  message?: string;
+  onRetry: () => void;
+}
+
+export function ErrorState({ title, message, onRetry }: ErrorStateProps): ReactElement {
+  const { t } = useTranslation('common');
+  return (
+    <EmptyState
+      icon={TriangleAlert}
+      title={title ?? t('error.title')}
+      message={message ?? t('error.message')}
+      action={{ label: t('retry'), onPress: onRetry }}
+    />
+  );
+}
