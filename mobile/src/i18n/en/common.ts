@@ -1,0 +1,36 @@
+export const common = {
+  appName: 'Yukgak',
+  back: 'Back',
+  close: 'Close',
+  cancel: 'Cancel',
+  retry: 'Retry',
+  loading: 'Loading',
+  seeAll: 'See all',
+  seePro: 'See PRO',
+  search: 'Search',
+  settings: 'Settings',
+  noData: 'No data.',
+  needsPro: '{{label}}, needs PRO',
+  disclaimer: 'For reference only. Not a recommendation to buy or sell.',
+  disclaimerFull:
+    'All information is for reference only. It does not recommend buying or selling and guarantees no return. Decisions and responsibility are yours.',
+  tabs: { Home: 'Home', Discover: 'Discover', Market: 'Market', Watchlist: 'Watchlist' },
+  regions: { label: 'Country', KR: 'Korea', US: 'US' },
+  change: { up: 'up {{value}}', down: 'down {{value}}', flat: 'unchanged' },
+  error: {
+    title: 'Couldn’t load this',
+    message: 'Check your connection and try again.',
+    unsupportedSchema: 'Update Yukgak to see the latest scores.',
+  },
+  offline: {
+    title: 'You’re offline',
+    message: 'This will load as soon as you’re back online.',
+    lastUpdated: 'Last updated {{date}}',
+    refreshFailed: 'Couldn’t refresh',
+  },
+  crash: {
+    title: 'Something went wrong',
+    message: 'Restart to carry on. Your settings and watchlist are safe.',
+    restart: 'Restart',
+  },
+};

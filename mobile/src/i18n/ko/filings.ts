@@ -1,0 +1,3 @@
+import type { filings as english } from '../en/filings';
+
+export const filings: typeof english = {};

@@ -1,0 +1,3 @@
+import type { revisions as english } from '../en/revisions';
+
+export const revisions: typeof english = {};

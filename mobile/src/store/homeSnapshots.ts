@@ -1,0 +1,21 @@
+import type { HomeSnapshot } from '@yukgak/domain/documents/home';
+import type { Region } from '@yukgak/domain/markets';
+
+import { api, createQueryFn } from './api';
+import type { QueryState } from './queryState';
+import { useOfflineCache } from './useOfflineCache';
+
+const { useGetHomeSnapshotQuery } = api.injectEndpoints({
+  endpoints: (build) => ({
+    getHomeSnapshot: build.query<HomeSnapshot | null, Region>({
+      queryFn: createQueryFn((region, { database }) =>
+        database.getDocument<HomeSnapshot>(`homeSnapshots/${region}`),
+      ),
+    }),
+  }),
+});
+
+/** The data is null until the region's first day is published. */
+export function useHomeSnapshot(region: Region): QueryState<HomeSnapshot | null> {
+  return useOfflineCache('homeSnapshots', region, useGetHomeSnapshotQuery(region));
+}
