@@ -1,10 +1,30 @@
 import type { IsoDate } from '@yukgak/domain/dates';
 import type { DailyPrice } from '../sources/marketHistory';
 
-/** The factor that puts a price from before `price.date` on the split basis of `price.date`. */
-export function getDailySplitFactor(previousPrice: DailyPrice, price: DailyPrice): number {
-  const factor = price.basePrice / previousPrice.close;
-  return factor > 0 && Number.isFinite(factor) ? factor : 1;
+/** A split, reverse split or rights issue: prices before `date` are multiplied by `factor`. */
+export interface Split {
+  date: IsoDate;
+  factor: number;
+}
+
+export function listSplits(prices: DailyPrice[]): Split[] {
+  const splits: Split[] = [];
+  let previousClose = 0;
+  for (const { date, close, basePrice } of prices) {
+    if (basePrice !== previousClose && basePrice > 0 && previousClose > 0) {
+      splits.push({ date, factor: basePrice / previousClose });
+    }
+    if (close > 0) previousClose = close;
+  }
+  return splits;
+}
+
+export function combineSplits(splits: Split[], fromDate: IsoDate, toDate: IsoDate): number {
+  if (fromDate > toDate) return 1 / combineSplits(splits, toDate, fromDate);
+  return splits.reduce(
+    (product, { date, factor }) => (date > fromDate && date <= toDate ? product * factor : product),
+    1,
+  );
 }
 
 /**
@@ -12,15 +32,5 @@ export function getDailySplitFactor(previousPrice: DailyPrice, price: DailyPrice
  * `toDate`, in either direction: 0.5 across a two-for-one split. `prices` is oldest first.
  */
 export function getSplitFactor(prices: DailyPrice[], fromDate: IsoDate, toDate: IsoDate): number {
-  if (fromDate > toDate) return 1 / getSplitFactor(prices, toDate, fromDate);
-  let factor = 1;
-  for (let index = prices.length - 1; index > 0; index--) {
-    const price = prices[index];
-    const previousPrice = prices[index - 1];
-    if (!price || !previousPrice || price.date <= fromDate) break;
-    if (price.basePrice !== previousPrice.close && price.date <= toDate) {
-      factor *= getDailySplitFactor(previousPrice, price);
-    }
-  }
-  return factor;
+  return combineSplits(listSplits(prices), fromDate, toDate);
 }

@@ -1,0 +1,68 @@
+import type { DateRange } from '@yukgak/domain/dates';
+import type {
+  DailyPrice,
+  DatedValue,
+  Security,
+  SecurityHistory,
+} from '../../sources/marketHistory';
+import { requirePositive } from '../numbers';
+import { combineSplits, listSplits, type Split } from '../splitBasis';
+import { findSnapshot } from './datedSeries';
+import { selectEstimates, type Estimates } from './estimates';
+import { selectPerShareValues, type PerShareValues } from './perShareValues';
+import { getPriceWindow, type PriceWindow } from './prices';
+import type { ScoringDates } from './scoringDates';
+import { selectStatements, type Statements } from './statements';
+
+/** What was public about one security on the scoring date, on that date's split basis. */
+export interface StockFacts {
+  history: SecurityHistory;
+  security: Security;
+  splits: Split[];
+  priceWindow: PriceWindow;
+  lastPrice: DailyPrice | undefined;
+  close: number;
+  marketCap: number;
+  statements: Statements;
+  perShare: PerShareValues;
+  estimates: Estimates | undefined;
+  targetPrice: DatedValue | undefined;
+  targetPriceFourWeeksAgo: DatedValue | undefined;
+}
+
+export function collectStockFacts(history: SecurityHistory, dates: ScoringDates): StockFacts {
+  const { security, prices } = history;
+  const splits = listSplits(prices);
+  const priceWindow = getPriceWindow(prices, dates.date);
+  const lastPrice = prices[priceWindow.lastIndex];
+  const statements = selectStatements(history, dates);
+  const reportedPeriodEnd = statements.quarters[0]?.periodEnd ?? dates.oldestPeriodEnd;
+
+  function findTargetPrice(range: DateRange): DatedValue | undefined {
+    const target = findSnapshot(history.targetPrices, range);
+    if (!target || !(target.value > 0)) return undefined;
+    return {
+      date: target.date,
+      value: target.value * combineSplits(splits, target.date, dates.date),
+    };
+  }
+
+  return {
+    history,
+    security,
+    splits,
+    priceWindow,
+    lastPrice,
+    close: lastPrice?.close ?? NaN,
+    marketCap: requirePositive(lastPrice?.marketCap ?? NaN),
+    statements,
+    perShare: selectPerShareValues(history.perShareFigures, splits, dates),
+    estimates: selectEstimates(
+      history.estimates,
+      { reportedPeriodEnd, isFinancial: security.isFinancial },
+      dates,
+    ),
+    targetPrice: findTargetPrice(dates.current),
+    targetPriceFourWeeksAgo: findTargetPrice(dates.fourWeeksAgo),
+  };
+}
