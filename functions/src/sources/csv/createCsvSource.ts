@@ -3,6 +3,7 @@ import type { Region } from '@yukgak/domain/markets';
 import { memoize } from 'es-toolkit';
 import type { MarketHistory } from '../marketHistory';
 import type { FeedSource, MarketSource } from '../marketSource';
+import { listPriceDates } from '../priceDates';
 import { CsvError } from './csvError';
 import { KOREAN_LISTING, KOREAN_PRICES } from './koreanTables';
 import { findCsvFile } from './readCsvTable';
@@ -34,12 +35,6 @@ function readMarket(directory: string, region: Region): MarketHistory {
   if (region === 'KR' && hasKorea) return readKoreanMarket(directory);
   if (region === 'US' && hasUs) return readUsMarket(directory);
   return { region, securities: [], indicators: null, popularity: [] };
-}
-
-function listPriceDates({ securities }: MarketHistory): IsoDate[] {
-  const dates = new Set<IsoDate>();
-  for (const { prices } of securities) for (const { date } of prices) dates.add(date);
-  return [...dates].sort();
 }
 
 /**

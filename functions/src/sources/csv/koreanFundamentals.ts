@@ -1,5 +1,5 @@
 import type { IsoDate } from '@yukgak/domain/dates';
-import { greatest, groups } from 'd3-array';
+import { greatest, groups, median } from 'd3-array';
 import { memoize } from 'es-toolkit';
 import { buildDartViewerUrl } from '../../filings/dartViewerUrl';
 import type {
@@ -37,7 +37,8 @@ interface CompanyRows {
 }
 
 /** Far below the KRW per USD rate, and far above any difference between two reports of a revenue. */
-const FOREIGN_CURRENCY_REVENUE_RATIO = 500;
+const USD_SCALE_RATIO = 100;
+const USD_REPORTER_QUARTER_COUNT = 2;
 
 const getCachedMonthEnd = memoize(getMonthEnd);
 const getCachedQuarterEnd = memoize(getQuarterEnd);
@@ -57,16 +58,31 @@ function createReport(rows: CompanyRows, periodEnd: IsoDate): Report {
   return { ...report, filedDate, receiptNo, url: receiptNo && buildDartViewerUrl(receiptNo) };
 }
 
-/** The financials file leaves USD reporters unconverted and unmarked; the earnings file is in KRW. */
-function isReportedInUsd(row: CompanyRows['financials'][number], rows: CompanyRows): boolean {
-  const periodEnd = getCachedQuarterEnd(row.quarter);
-  const krwRevenue = rows.earnings.find(({ period_end: month }) =>
-    periodEnd.startsWith(month),
-  )?.revenue;
-  return !!krwRevenue && !!row.revenue && krwRevenue / row.revenue > FOREIGN_CURRENCY_REVENUE_RATIO;
+function isUsdScale(revenue: number | null, krwRevenue: number | null | undefined): boolean {
+  return !!revenue && !!krwRevenue && krwRevenue / revenue > USD_SCALE_RATIO;
 }
 
-function createBalanceSheets(rows: CompanyRows): BalanceSheet[] {
+/** No column marks a company that reports in USD, but its two files disagree by the exchange rate. */
+function isUsdReporter({ financials, earnings }: CompanyRows): boolean {
+  const disagreeingRows = financials.filter((row) => {
+    const periodEnd = getCachedQuarterEnd(row.quarter);
+    const earningsRow = earnings.find(({ period_end: month }) => periodEnd.startsWith(month));
+    return row.basis === 'consolidated' && isUsdScale(row.revenue, earningsRow?.revenue);
+  });
+  return disagreeingRows.length >= USD_REPORTER_QUARTER_COUNT;
+}
+
+/** A USD reporter's earnings are in KRW, except in quarters that were left unconverted. */
+function removeUnconvertedAmounts(earnings: CompanyRows['earnings']): CompanyRows['earnings'] {
+  const usualRevenue = median(earnings, (row) => row.revenue);
+  return earnings.map((row) =>
+    isUsdScale(row.revenue, usualRevenue)
+      ? { ...row, revenue: null, operating_profit: null, net_income: null }
+      : row,
+  );
+}
+
+function createBalanceSheets(rows: CompanyRows, currency: string): BalanceSheet[] {
   const reportedRows = rows.financials.filter((row) => row.total_assets !== null);
   const consolidatedQuarters = reportedRows
     .filter((row) => row.basis === 'consolidated')
@@ -77,7 +93,7 @@ function createBalanceSheets(rows: CompanyRows): BalanceSheet[] {
       const report: Report = {
         ...createReport(rows, getCachedQuarterEnd(row.quarter)),
         basis: row.basis,
-        currency: isReportedInUsd(row, rows) ? 'USD' : 'KRW',
+        currency,
       };
       return createBalanceSheet(report, row, KOREAN_AMOUNT_UNIT);
     });
@@ -128,14 +144,16 @@ export function createKoreanFundamentals(
   rows: CompanyRows,
   { isFinancial, splitBasisDate }: { isFinancial: boolean; splitBasisDate: IsoDate },
 ): Omit<SecurityHistory, 'security' | 'prices' | 'targetPrices'> {
-  const quarters = rows.earnings.map((row) => {
+  const reportsInUsd = isUsdReporter(rows);
+  const earnings = reportsInUsd ? removeUnconvertedAmounts(rows.earnings) : rows.earnings;
+  const quarters = earnings.map((row) => {
     const report = createReport(rows, getCachedMonthEnd(row.period_end));
     return { row, statement: createIncomeStatement(report, row, KOREAN_AMOUNT_UNIT) };
   });
   const incomeStatements = quarters.map(({ statement }) => statement);
   return {
     incomeStatements,
-    balanceSheets: createBalanceSheets(rows),
+    balanceSheets: createBalanceSheets(rows, reportsInUsd ? 'USD' : 'KRW'),
     perShareFigures: quarters
       .filter(({ row }) => row.eps !== null || row.bps !== null)
       .map(({ row, statement }) => ({

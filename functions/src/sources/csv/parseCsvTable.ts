@@ -11,7 +11,7 @@ export interface CsvTable<TColumns extends Columns = Columns> {
   /** By header name. A file may order them freely and hold others, which are ignored. */
   columns: TColumns;
   /** The columns that identify a row; a second row with the same values is an error. */
-  keyColumns: (keyof TColumns & string)[];
+  keyColumns: string[];
 }
 
 export type CsvRow<TTable extends CsvTable> = {
@@ -21,7 +21,7 @@ export type CsvRow<TTable extends CsvTable> = {
 const QUOTED_CELL_MAXIMUM_LENGTH = 40;
 
 export function defineCsvTable<TColumns extends Columns>(
-  table: CsvTable<TColumns>,
+  table: CsvTable<TColumns> & { keyColumns: NoInfer<keyof TColumns>[] },
 ): CsvTable<TColumns> {
   return table;
 }

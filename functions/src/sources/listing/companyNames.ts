@@ -1,20 +1,21 @@
 const LEGAL_SUFFIX =
   /[\s,.]+(?:(?:&|and) )?(?:co|company|corp|corporation|inc|incorporated|incorporation|ltd|limited|coltd|plc|llc|n\.v)$/i;
 /** A suffix typed without a space, as in `HanaCo`. The capital tells it from `Speco`. */
-const ATTACHED_LEGAL_SUFFIX = /(?<=[a-z]{3})(?:Co|CO|Inc|Corp|Corporation|Incorporated)$/;
+const ATTACHED_LEGAL_SUFFIX =
+  /(?<=[\w.]\w)(?:Co|Company|Corp|Corporation|Inc|Incorporated|Limited|Ltd)$|(?<=[a-z]{3})(?:CO|INC|corporation)$/;
 
 const ACRONYM_MAXIMUM_LENGTH = 3;
 const LONG_ACRONYMS = new Set('KEPCO POSCO REIT SPAC KOSDAQ NICE AMD NVIDIA'.split(' '));
 const SHORT_WORDS = new Set(
-  'AIR ALL ART BIO CAR DAE ECO GAS HAN HAE HWA INK JIN KIA LAB MED NET NEW NO OIL ONE PAN PET PRO SAM SEA SUN TEC THE TOP WON WOO YOO'.split(
-    ' ',
-  ),
+  `AID AIR ALL ART BIO BUK CAP CAR DAE DIE DUK ECO ENG GAS HAE HAN HWA IND INK INT JIN KIA KUK KYE LAB
+   LOK MED MFG NAM NET NEW NO OIL ONE PAN PET PIE PRO RUN SAE SAM SAN SEA SUH SUN SYS TEA TEC TEK THE
+   TOP WON WOO YAK YOO`.split(/\s+/),
 );
 const CONNECTIVES = new Set(['AND', 'OF', 'FOR']);
 
 function removeLegalSuffixes(name: string): string {
   const shorterName = name
-    .replace(/\s*\(The\)$|[\s,.]+$/, '')
+    .replace(/\s*\(The\)$|[\s,.;]+$/, '')
     .replace(LEGAL_SUFFIX, '')
     .replace(ATTACHED_LEGAL_SUFFIX, '');
   return shorterName === name ? name : removeLegalSuffixes(shorterName);
