@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../theme/tokens';
@@ -11,15 +11,19 @@ interface StockListSkeletonProps {
   rowCount?: number;
   /** Matches bordered stock cards instead of `StockRow`. */
   isCardList?: boolean;
+  /** Placeholders for what precedes the list. */
+  children?: ReactNode;
 }
 
 export function StockListSkeleton({
   rowCount = 8,
   isCardList = false,
+  children,
 }: StockListSkeletonProps): ReactElement {
   const Row = isCardList ? Card : View;
   return (
     <SkeletonGroup style={isCardList && styles.cardList}>
+      {children}
       {Array.from({ length: rowCount }, (_, index) => (
         <Row key={index} style={styles.row}>
           <Hexagon size={isCardList ? 46 : 38} />

@@ -1,1 +1,32 @@
-export const home = {};
+export const home = {
+  scoreDate: 'Scores from {{date}} close',
+  stale: 'These scores are from {{date}} and may be out of date.',
+  loadFailed: 'Couldn’t load today’s scores',
+  unpublished: {
+    title: 'No scores yet',
+    message: 'They appear after the next trading day closes.',
+    refresh: 'Refresh',
+  },
+  gaugeUnavailable: 'No data',
+  topStocks: 'Top {{count}}',
+  rankedCount: 'of {{poolSize}} ranked',
+  us: {
+    title: 'US stocks',
+    groupLabel: 'Group',
+    all: 'All',
+    captions: {
+      all: 'Scored among US stocks, without earnings estimates. Not comparable with Korean scores.',
+      popular: 'The US stocks that investors follow most.',
+      quality: 'Other large US stocks, chosen on financial soundness and growth.',
+    },
+  },
+  howScoresWork: 'How scores are made',
+  movers: {
+    title: 'Sharp movers',
+    period: '{{region}} · largest score changes from {{previousDate}} to {{date}}',
+    locked: 'See all {{count}} movers',
+    loadFailed: 'Couldn’t load the full list',
+    emptyTitle: 'No sharp moves',
+    emptyMessage: 'Score changes appear here after the next trading day.',
+  },
+};

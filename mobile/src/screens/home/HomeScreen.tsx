@@ -1,12 +1,103 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import type { FlashListRef, ListRenderItem } from '@shopify/flash-list';
+import type { StockCard } from '@yukgak/domain/documents/home';
+import type { Region } from '@yukgak/domain/markets';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import { useMemo, useRef, useState } from 'react';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
+import { OfflineBanner } from '../../components/OfflineBanner';
+import { QueryView } from '../../components/QueryView';
+import { TabHeader } from '../../components/TabHeader';
+import { useHomeSnapshot } from '../../store/homeSnapshots';
+import { useProMovers } from '../../store/movers';
+import { EmptyState } from '../../ui/EmptyState';
 import { Screen } from '../../ui/Screen';
-import { ScreenHeader } from '../../ui/ScreenHeader';
+import { useContentPadding } from '../../ui/useContentPadding';
+import { useRefreshControl } from '../../ui/useRefreshControl';
+import { CardListHeading } from './CardListHeading';
+import type { UsGroupFilter } from './CardListHeading';
+import { HomeFooter } from './HomeFooter';
+import { HomeSkeleton } from './HomeSkeleton';
+import { MarketGauges } from './MarketGauges';
+import { MoversStrip } from './MoversStrip';
+import { RegionBar } from './RegionBar';
+import { ScoreCard } from './ScoreCard';
+
+const renderCard: ListRenderItem<StockCard> = ({ item }) => <ScoreCard card={item} />;
 
 export function HomeScreen(): ReactElement {
+  const { t } = useTranslation(['home', 'common']);
+  const [region, setRegion] = useState<Region>('KR');
+  const [usGroup, setUsGroup] = useState<UsGroupFilter>('all');
+  const query = useHomeSnapshot(region);
+  const snapshot = query.currentData;
+  const proMovers = useProMovers(snapshot);
+
+  const list = useRef<FlashListRef<StockCard>>(null);
+  useScrollToTop(list);
+  const contentPadding = useContentPadding();
+  const refreshControl = useRefreshControl(() =>
+    Promise.all([query.refetch(), proMovers?.refetch()]),
+  );
+
+  const cards = useMemo(() => {
+    const allCards = snapshot?.cards ?? [];
+    return region === 'US' && usGroup !== 'all'
+      ? allCards.filter((card) => card.usGroup === usGroup)
+      : allCards;
+  }, [snapshot, region, usGroup]);
+
   return (
     <Screen>
-      <ScreenHeader title="Home" />
+      <TabHeader title={t('common:appName')} hasLogo />
+      <OfflineBanner query={query} date={snapshot?.date} />
+      <FlashList
+        ref={list}
+        data={cards}
+        keyExtractor={(card) => card.code}
+        renderItem={renderCard}
+        // A new day reorders the cards; following one of them would scroll the list by itself.
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={contentPadding}
+        refreshControl={refreshControl}
+        testID="home-list"
+        ListHeaderComponent={
+          <>
+            <RegionBar region={region} onRegionChange={setRegion} snapshot={snapshot} />
+            {snapshot && (
+              <>
+                {snapshot.marketIndex && <MarketGauges marketIndex={snapshot.marketIndex} />}
+                <MoversStrip
+                  key={region}
+                  region={region}
+                  movers={proMovers?.currentData ?? snapshot.movers}
+                />
+                <CardListHeading
+                  snapshot={snapshot}
+                  usGroup={usGroup}
+                  onUsGroupChange={setUsGroup}
+                />
+              </>
+            )}
+          </>
+        }
+        ListEmptyComponent={
+          <QueryView query={query} skeleton={<HomeSkeleton />} errorTitle={t('loadFailed')}>
+            {() => (
+              <EmptyState
+                icon={Hourglass}
+                title={t('unpublished.title')}
+                message={t('unpublished.message')}
+                action={{ label: t('unpublished.refresh'), onPress: query.refetch }}
+              />
+            )}
+          </QueryView>
+        }
+        ListFooterComponent={snapshot ? <HomeFooter /> : null}
+      />
     </Screen>
   );
 }

@@ -1,12 +1,103 @@
+import { FlashList } from '@shopify/flash-list';
+import type { Mover } from '@yukgak/domain/documents/home';
+import { TIER_LIMITS } from '@yukgak/domain/limits';
+import Activity from 'lucide-react-native/icons/activity';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
+import type { ScreenProps } from '../../app/routes';
+import { LockedRow } from '../../components/LockedRow';
+import { OfflineBanner } from '../../components/OfflineBanner';
+import { QueryFallback } from '../../components/QueryFallback';
+import { QueryView } from '../../components/QueryView';
+import { StockListSkeleton } from '../../components/StockListSkeleton';
+import { StockRow } from '../../components/StockRow';
+import { useFormat } from '../../components/useFormat';
+import { useOpenStock } from '../../components/useOpenStock';
+import { useHomeSnapshot } from '../../store/homeSnapshots';
+import { useProMovers } from '../../store/movers';
+import { spacing } from '../../theme/tokens';
+import { EmptyState } from '../../ui/EmptyState';
 import { Screen } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
+import { Text } from '../../ui/Text';
+import { useContentPadding } from '../../ui/useContentPadding';
+import { useRefreshControl } from '../../ui/useRefreshControl';
 
-export function MoversScreen(): ReactElement {
+function describeMove({ code, total, delta }: Mover): string {
+  return `${code} · ${total - delta} → ${total}`;
+}
+
+export function MoversScreen({ route }: ScreenProps<'Movers'>): ReactElement {
+  const { t } = useTranslation(['home', 'common']);
+  const { formatDate } = useFormat();
+  const openStock = useOpenStock();
+  const query = useHomeSnapshot(route.params.region);
+  const snapshot = query.currentData;
+  const proMovers = useProMovers(snapshot);
+  const movers: Mover[] = proMovers?.currentData ?? snapshot?.movers ?? [];
+  const contentPadding = useContentPadding();
+  const refreshControl = useRefreshControl(() =>
+    Promise.all([query.refetch(), proMovers?.refetch()]),
+  );
+
+  function renderFooter(): ReactElement | null {
+    // A list shorter than the free tier's cap is already complete.
+    if (movers.length < TIER_LIMITS.free.moverCount || proMovers?.currentData) return null;
+    return proMovers ? (
+      <QueryFallback
+        query={proMovers}
+        skeleton={<StockListSkeleton rowCount={4} />}
+        errorTitle={t('movers.loadFailed')}
+      />
+    ) : (
+      <LockedRow label={t('movers.locked', { count: TIER_LIMITS.pro.moverCount })} />
+    );
+  }
+
   return (
     <Screen>
-      <ScreenHeader title="Movers" />
+      <ScreenHeader title={t('movers.title')} />
+      <OfflineBanner query={query} date={snapshot?.date} />
+      <FlashList
+        data={movers}
+        keyExtractor={(mover) => mover.code}
+        renderItem={({ item }) => (
+          <StockRow stock={item} subtitle={describeMove(item)} onPress={openStock} />
+        )}
+        contentContainerStyle={contentPadding}
+        refreshControl={refreshControl}
+        ListHeaderComponent={
+          snapshot?.previousDate ? (
+            <Text size={13} color="muted" style={styles.period}>
+              {t('movers.period', {
+                region: t(`common:regions.${snapshot.region}`),
+                previousDate: formatDate(snapshot.previousDate),
+                date: formatDate(snapshot.date),
+              })}
+            </Text>
+          ) : null
+        }
+        ListEmptyComponent={
+          <QueryView query={query} skeleton={<StockListSkeleton rowCount={5} />}>
+            {() => (
+              <EmptyState
+                icon={Activity}
+                title={t('movers.emptyTitle')}
+                message={t('movers.emptyMessage')}
+              />
+            )}
+          </QueryView>
+        }
+        ListFooterComponent={renderFooter()}
+        ListFooterComponentStyle={styles.footer}
+      />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  period: { marginBottom: spacing.sm },
+  footer: { marginTop: spacing.md },
+});

@@ -1,0 +1,71 @@
+import type { StockCard } from '@yukgak/domain/documents/home';
+import { memo } from 'react';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { ChangeText } from '../../components/ChangeText';
+import { Hexagon } from '../../components/Hexagon';
+import { ScoreText } from '../../components/ScoreText';
+import { useDescribeStock } from '../../components/useDescribeStock';
+import { useFormat } from '../../components/useFormat';
+import { useOpenStock } from '../../components/useOpenStock';
+import { spacing } from '../../theme/tokens';
+import { Card } from '../../ui/Card';
+import { Text } from '../../ui/Text';
+import { TextSpan } from '../../ui/TextSpan';
+
+export const ScoreCard = memo(function ScoreCard({ card }: { card: StockCard }): ReactElement {
+  const { t } = useTranslation('stock');
+  const { getName, localize } = useFormat();
+  const describeStock = useDescribeStock();
+  const openStock = useOpenStock();
+  const summary = localize(card.shortSummary, card.shortSummaryKo);
+  const listing = card.usGroup
+    ? `${card.market} · ${card.code} · ${t(`usGroups.${card.usGroup}`)}`
+    : card.market;
+
+  return (
+    <Card
+      padding="compact"
+      accessibilityLabel={describeStock(
+        card,
+        t('rankValue', { rank: card.rank }),
+        listing,
+        summary,
+      )}
+      onPress={() => openStock(card)}
+      style={styles.card}
+      testID="score-card"
+    >
+      <Hexagon size={48} parts={card.parts} />
+      <View style={styles.labels}>
+        <Text size={15} weight="semibold" numberOfLines={1}>
+          {getName(card)}
+        </Text>
+        <Text size={12} color="muted">
+          <TextSpan mono>#{card.rank}</TextSpan> · {listing}
+        </Text>
+        <Text size={13} color="secondary">
+          {summary}
+        </Text>
+      </View>
+      <View style={styles.figures}>
+        <ScoreText total={card.total} size={24} />
+        <ChangeText value={card.delta} />
+      </View>
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    marginBottom: spacing.sm,
+    paddingVertical: 10,
+  },
+  labels: { flex: 1, gap: 1 },
+  figures: { alignItems: 'flex-end' },
+});
