@@ -2,7 +2,7 @@ import type { IsoDate } from '@yukgak/domain/dates';
 import type { RiskFlag, UnscoredReason } from '@yukgak/domain/documents/stocks';
 import { PART_IDS } from '@yukgak/domain/parts';
 import type { StockFacts } from './facts/stockFacts';
-import type { MetricValues } from './metricFormulas';
+import type { MetricValues } from './metricValues';
 import { listImputedParts } from './poolDistributions';
 
 const MINIMUM_CLOSE_COUNT = 20;

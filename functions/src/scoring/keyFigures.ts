@@ -6,8 +6,8 @@ import type { ListedStock } from './rankMarket';
 const SHOWN_QUARTER_COUNT = 8;
 
 /** Six decimals keep the screener small and exceed what any screen shows. */
-function toFigure(value: number | undefined): number | null {
-  return toNullable(roundTo(value ?? NaN, 6));
+function toFigure(value: number): number | null {
+  return toNullable(roundTo(value, 6));
 }
 
 export function buildKeyFigures({ facts, values }: ListedStock): KeyFigures {
@@ -19,7 +19,7 @@ export function buildKeyFigures({ facts, values }: ListedStock): KeyFigures {
     returnOnEquity: toFigure(getReturnOnEquity(facts.statements)),
     debtRatio: toFigure(getDebtRatio(facts.statements)),
     revenueGrowth: toFigure(values.revenueGrowth),
-    targetPrice: toFigure(facts.targetPrice?.value),
+    targetPrice: toFigure(facts.targetPrice?.value ?? NaN),
   };
 }
 

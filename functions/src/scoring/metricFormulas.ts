@@ -1,4 +1,4 @@
-import { METRIC_IDS, type MetricId } from '@yukgak/domain/metrics';
+import type { MetricId } from '@yukgak/domain/metrics';
 import { deviation } from 'd3-array';
 import type { EstimateComparison } from './facts/estimates';
 import { computeMeanClose, listDailyReturns } from './facts/prices';
@@ -11,6 +11,7 @@ import {
   sampleRecentQuarters,
 } from './facts/statements';
 import type { StockFacts } from './facts/stockFacts';
+import { createMetricValues, type MetricValues } from './metricValues';
 import { requirePositive, roundTo } from './numbers';
 
 /** The input that dates a metric and explains its change. */
@@ -31,9 +32,6 @@ interface MetricFormula {
   /** Any result that is not finite means that the metric is missing. */
   compute(facts: StockFacts): number;
 }
-
-/** A missing metric has no entry. */
-export type MetricValues = Partial<Record<MetricId, number>>;
 
 export const AVERAGE_SESSION_COUNT = 120;
 const VOLATILITY_SESSION_COUNT = 60;
@@ -153,12 +151,10 @@ export const METRIC_FORMULAS: Record<MetricId, MetricFormula> = {
 
 /** Values are rounded to nine decimals, so that equal values tie. */
 export function computeMetricValues(facts: StockFacts): MetricValues {
-  const values: MetricValues = {};
-  for (const metricId of METRIC_IDS) {
+  return createMetricValues((metricId) => {
     const formula = METRIC_FORMULAS[metricId];
-    if (formula.excludesFinancials && facts.security.isFinancial) continue;
+    if (formula.excludesFinancials && facts.security.isFinancial) return NaN;
     const value = roundTo(formula.compute(facts), 9);
-    if (Number.isFinite(value)) values[metricId] = value;
-  }
-  return values;
+    return Number.isFinite(value) ? value : NaN;
+  });
 }

@@ -4,7 +4,8 @@ import type { MetricResult, StockDocument } from '@yukgak/domain/documents/stock
 import { METRIC_IDS } from '@yukgak/domain/metrics';
 import type { Report } from '../sources/marketHistory';
 import type { StockFacts } from './facts/stockFacts';
-import { METRIC_FORMULAS, type MetricInput, type MetricValues } from './metricFormulas';
+import { METRIC_FORMULAS, type MetricInput } from './metricFormulas';
+import { createMetricValues, type MetricValues } from './metricValues';
 import { roundTo } from './numbers';
 
 export type MetricResults = StockDocument['metrics'];
@@ -51,7 +52,7 @@ export function buildMetricResults(
   for (const metricId of METRIC_IDS) {
     const value = stock.values[metricId];
     const percentile = stock.percentiles[metricId];
-    if (value === undefined || percentile === undefined) continue;
+    if (Number.isNaN(value)) continue;
     const { periodEnd, report } = origins[METRIC_FORMULAS[metricId].input];
     results[metricId] = { value, percentile: roundTo(percentile, 1), periodEnd, report };
   }
@@ -59,10 +60,5 @@ export function buildMetricResults(
 }
 
 export function getMetricValues(results: MetricResults): MetricValues {
-  const values: MetricValues = {};
-  for (const metricId of METRIC_IDS) {
-    const result = results[metricId];
-    if (result) values[metricId] = result.value;
-  }
-  return values;
+  return createMetricValues((metricId) => results[metricId]?.value ?? NaN);
 }

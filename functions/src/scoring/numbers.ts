@@ -1,7 +1,7 @@
-import { bisectLeft, bisectRight } from 'd3-array';
-
 // Inside the engine an unknown number is NaN, so that it propagates through arithmetic and fails
 // every comparison. Results use null.
+
+export const NEUTRAL_PERCENTILE = 50;
 
 /** Adding zero turns a negative zero into zero, as a JSON round trip would. */
 export function roundTo(value: number, fractionDigits: number): number {
@@ -17,16 +17,28 @@ export function requirePositive(value: number): number {
   return value > 0 ? value : NaN;
 }
 
+/** A binary search. d3's calls a generic comparator, which is measurably slower here. */
+export function countBelow(sortedValues: Float64Array, value: number): number {
+  let low = 0;
+  let high = sortedValues.length;
+  while (low < high) {
+    const middle = (low + high) >>> 1;
+    if ((sortedValues[middle] ?? value) < value) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
+
 /** 100 × (count below + half the count equal) / count. `sortedValues` is ascending. */
-export function computePercentile(sortedValues: ArrayLike<number>, value: number): number {
-  if (sortedValues.length === 0) return 50;
-  const belowCount = bisectLeft(sortedValues, value);
-  const atOrBelowCount =
-    sortedValues[belowCount] === value ? bisectRight(sortedValues, value, belowCount) : belowCount;
+export function computePercentile(sortedValues: Float64Array, value: number): number {
+  if (sortedValues.length === 0) return NEUTRAL_PERCENTILE;
+  const belowCount = countBelow(sortedValues, value);
+  let atOrBelowCount = belowCount;
+  while (sortedValues[atOrBelowCount] === value) atOrBelowCount++;
   return (50 * (belowCount + atOrBelowCount)) / sortedValues.length;
 }
 
 /** The finite values, ascending. */
-export function sortKnownValues(values: (number | undefined)[]): Float64Array {
-  return Float64Array.from(values.filter((value) => Number.isFinite(value))).sort();
+export function sortKnownValues(values: number[]): Float64Array {
+  return new Float64Array(values.filter(Number.isFinite)).sort();
 }

@@ -1,12 +1,17 @@
 import type { IndustryId } from '@yukgak/domain/markets';
-import { getPartMetricIds, METRIC_IDS, METRICS, type MetricId } from '@yukgak/domain/metrics';
+import {
+  getPartMetricIds,
+  METRIC_IDS,
+  METRICS,
+  type MetricDefinition,
+  type MetricId,
+} from '@yukgak/domain/metrics';
 import { createParts, NEUTRAL_PART, PART_IDS, type PartId, type Parts } from '@yukgak/domain/parts';
 import { group } from 'd3-array';
-import type { MetricValues } from './metricFormulas';
-import { computePercentile, roundTo, sortKnownValues } from './numbers';
+import { createMetricValues, type MetricValues } from './metricValues';
+import { computePercentile, NEUTRAL_PERCENTILE, roundTo, sortKnownValues } from './numbers';
 
 const MINIMUM_GROUP_SIZE = 10;
-export const NEUTRAL_PERCENTILE = 50;
 
 const PART_METRIC_IDS = new Map(PART_IDS.map((partId) => [partId, getPartMetricIds(partId)]));
 
@@ -18,7 +23,7 @@ export interface MeasuredStock {
 type GroupKey = IndustryId | boolean | null;
 
 interface MetricDistribution {
-  metricId: MetricId;
+  definition: MetricDefinition;
   poolValues: Float64Array;
   /** Only the comparison groups that are large enough. */
   groupValues: Map<GroupKey, Float64Array>;
@@ -26,7 +31,7 @@ interface MetricDistribution {
 
 /** The pool's sorted values. Any stock can be scored against them without changing them. */
 export interface PoolDistributions {
-  metrics: MetricDistribution[];
+  metrics: Map<MetricId, MetricDistribution>;
   composites: Map<PartId, Float64Array>;
 }
 
@@ -35,56 +40,62 @@ export interface PartScores {
   parts: Parts;
 }
 
-function getGroupKey(metricId: MetricId, { security }: MeasuredStock): GroupKey {
-  const { comparisonGroup } = METRICS[metricId];
+function getGroupKey({ comparisonGroup }: MetricDefinition, { security }: MeasuredStock): GroupKey {
   if (comparisonGroup === 'pool') return null;
   return comparisonGroup === 'industry' ? security.industryId : security.isFinancial;
 }
 
 function buildMetricDistribution(metricId: MetricId, pool: MeasuredStock[]): MetricDistribution {
+  const definition = METRICS[metricId];
   const sortValues = (stocks: MeasuredStock[]) =>
     sortKnownValues(stocks.map((stock) => stock.values[metricId]));
   const groupValues = new Map<GroupKey, Float64Array>();
-  for (const [key, members] of group(pool, (stock) => getGroupKey(metricId, stock))) {
+  for (const [key, members] of group(pool, (stock) => getGroupKey(definition, stock))) {
     if (key === null) continue;
     const values = sortValues(members);
     if (values.length >= MINIMUM_GROUP_SIZE) groupValues.set(key, values);
   }
-  return { metricId, poolValues: sortValues(pool), groupValues };
+  return { definition, poolValues: sortValues(pool), groupValues };
 }
 
-function computePercentiles(stock: MeasuredStock, metrics: MetricDistribution[]): MetricValues {
-  const percentiles: MetricValues = {};
-  for (const { metricId, poolValues, groupValues } of metrics) {
+function computePercentiles(
+  stock: MeasuredStock,
+  metrics: PoolDistributions['metrics'],
+): MetricValues {
+  return createMetricValues((metricId) => {
     const value = stock.values[metricId];
-    if (value === undefined) continue;
-    const peerValues = groupValues.get(getGroupKey(metricId, stock)) ?? poolValues;
+    const distribution = metrics.get(metricId);
+    if (Number.isNaN(value) || !distribution) return NaN;
+    const { definition, groupValues, poolValues } = distribution;
+    const peerValues = groupValues.get(getGroupKey(definition, stock)) ?? poolValues;
     const percentile = computePercentile(peerValues, value);
-    percentiles[metricId] = METRICS[metricId].better === 'higher' ? percentile : 100 - percentile;
-  }
-  return percentiles;
+    return definition.better === 'higher' ? percentile : 100 - percentile;
+  });
 }
 
-/** Undefined when none of the part's metrics is measured. */
-function computeComposite(partId: PartId, percentiles: MetricValues): number | undefined {
+/** NaN when none of the part's metrics is measured. */
+function computeComposite(partId: PartId, percentiles: MetricValues): number {
   let weightedSum = 0;
   let isMeasured = false;
   for (const metricId of PART_METRIC_IDS.get(partId) ?? []) {
     const percentile = percentiles[metricId];
-    isMeasured ||= percentile !== undefined;
-    weightedSum += METRICS[metricId].weight * (percentile ?? NEUTRAL_PERCENTILE);
+    const isMissing = Number.isNaN(percentile);
+    isMeasured ||= !isMissing;
+    weightedSum += METRICS[metricId].weight * (isMissing ? NEUTRAL_PERCENTILE : percentile);
   }
-  return isMeasured ? roundTo(weightedSum / 100, 6) : undefined;
+  return isMeasured ? roundTo(weightedSum / 100, 6) : NaN;
 }
 
 export function listImputedParts(values: MetricValues): PartId[] {
   return PART_IDS.filter((partId) =>
-    PART_METRIC_IDS.get(partId)?.every((metricId) => values[metricId] === undefined),
+    PART_METRIC_IDS.get(partId)?.every((metricId) => Number.isNaN(values[metricId])),
   );
 }
 
 export function buildPoolDistributions(pool: MeasuredStock[]): PoolDistributions {
-  const metrics = METRIC_IDS.map((metricId) => buildMetricDistribution(metricId, pool));
+  const metrics = new Map(
+    METRIC_IDS.map((metricId) => [metricId, buildMetricDistribution(metricId, pool)]),
+  );
   const poolPercentiles = pool.map((stock) => computePercentiles(stock, metrics));
   const composites = new Map(
     PART_IDS.map((partId) => [
@@ -102,8 +113,9 @@ export function scoreAgainstPool(
   const percentiles = computePercentiles(stock, distributions.metrics);
   const parts = createParts((partId) => {
     const composite = computeComposite(partId, percentiles);
-    if (composite === undefined) return NEUTRAL_PART;
-    return Math.round(computePercentile(distributions.composites.get(partId) ?? [], composite));
+    const poolComposites = distributions.composites.get(partId);
+    if (Number.isNaN(composite) || !poolComposites) return NEUTRAL_PART;
+    return Math.round(computePercentile(poolComposites, composite));
   });
   return { percentiles, parts };
 }
@@ -114,6 +126,5 @@ export function isRankedInGroup(
   stock: MeasuredStock,
   { metrics }: PoolDistributions,
 ): boolean {
-  const distribution = metrics.find((metric) => metric.metricId === metricId);
-  return distribution?.groupValues.has(getGroupKey(metricId, stock)) ?? false;
+  return metrics.get(metricId)?.groupValues.has(getGroupKey(METRICS[metricId], stock)) ?? false;
 }

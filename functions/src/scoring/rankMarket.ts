@@ -7,7 +7,8 @@ import type { MarketHistory, Security, SecurityHistory } from '../sources/market
 import { getUnscoredReason } from './eligibility';
 import { getScoringDates } from './facts/scoringDates';
 import { collectStockFacts, type StockFacts } from './facts/stockFacts';
-import { computeMetricValues, type MetricValues } from './metricFormulas';
+import { computeMetricValues } from './metricFormulas';
+import type { MetricValues } from './metricValues';
 import { selectPool } from './pool';
 import {
   buildPoolDistributions,
@@ -39,14 +40,13 @@ export interface RankedMarket {
   distributions: PoolDistributions;
 }
 
+type RankKey = Pick<RatedStock, 'total' | 'parts'> & { security: Pick<Security, 'code'> };
+
 function isListedBy({ prices: [firstPrice] }: SecurityHistory, date: IsoDate): boolean {
   return !firstPrice || firstPrice.date <= date;
 }
 
-export function compareForRank(
-  stock: Pick<RatedStock, 'total' | 'parts'> & { security: { code: string } },
-  other: typeof stock,
-): number {
+export function compareForRank(stock: RankKey, other: RankKey): number {
   return (
     other.total - stock.total ||
     other.parts.soundness - stock.parts.soundness ||

@@ -11,9 +11,9 @@ import {
 } from './changeCause';
 import { getSnapshotRange } from './facts/datedSeries';
 import { getMetricValues, type MetricResults } from './metricResults';
+import { NEUTRAL_PERCENTILE, toNullable } from './numbers';
 import {
   buildPoolDistributions,
-  NEUTRAL_PERCENTILE,
   scoreAgainstPool,
   type PartScores,
   type PoolDistributions,
@@ -58,7 +58,7 @@ function attributeOwnEffect(
   transition: StockTransition,
 ): Attribution {
   const metricId = greatest(getPartMetricIds(partId), (id) => {
-    const percentile = ownScores.percentiles[id] ?? NEUTRAL_PERCENTILE;
+    const percentile = toNullable(ownScores.percentiles[id]) ?? NEUTRAL_PERCENTILE;
     const previousPercentile =
       transition.previousStock.metrics[id]?.percentile ?? NEUTRAL_PERCENTILE;
     return Math.sign(ownEffect) * METRICS[id].weight * (percentile - previousPercentile);

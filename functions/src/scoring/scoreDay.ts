@@ -2,7 +2,7 @@ import type { IsoDate } from '@yukgak/domain/dates';
 import type { DailyScore, RevisionDirection } from '@yukgak/domain/documents/scores';
 import type { Region } from '@yukgak/domain/markets';
 import { METHOD_VERSION } from '@yukgak/domain/parts';
-import { bisectLeft } from 'd3-array';
+
 import type { MarketHistory } from '../sources/marketHistory';
 import { listRiskFlags } from './eligibility';
 import { explainScore } from './explanations/explainScore';
@@ -11,7 +11,7 @@ import { buildKeyFigures, listQuarterResults } from './keyFigures';
 import { computeMarketIndex } from './marketIndex';
 import { buildMetricResults } from './metricResults';
 import { rankMovers } from './movers';
-import { roundTo, sortKnownValues, toNullable } from './numbers';
+import { countBelow, roundTo, sortKnownValues, toNullable } from './numbers';
 import { listImputedParts } from './poolDistributions';
 import { rankMarket, type ListedStock, type RankedMarket, type RatedStock } from './rankMarket';
 import { countRevisions, getRevisionDirection, listRevisions } from './revisions';
@@ -30,7 +30,7 @@ interface DayContext {
 type ScoreFields = Pick<ScoredStock, 'isInPool' | 'score' | 'change' | 'metrics'>;
 
 function computeTopPercent(total: number, poolTotals: Float64Array): number {
-  const atOrAboveCount = poolTotals.length - bisectLeft(poolTotals, total);
+  const atOrAboveCount = poolTotals.length - countBelow(poolTotals, total);
   return atOrAboveCount === 0 ? 1 : Math.ceil((100 * atOrAboveCount) / poolTotals.length);
 }
 
@@ -103,7 +103,7 @@ function buildScoredStock(
 
 function getTargetDirection({ values }: ListedStock): RevisionDirection | null {
   const revision = values.targetRevision4w;
-  return revision === undefined ? null : getRevisionDirection(100 * revision);
+  return Number.isNaN(revision) ? null : getRevisionDirection(100 * revision);
 }
 
 /**

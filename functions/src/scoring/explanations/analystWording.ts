@@ -1,6 +1,6 @@
 import { getSignChange } from '@yukgak/domain/signChange';
 import type { EstimateComparison } from '../facts/estimates';
-import type { Observation, Wording } from './finding';
+import type { Observation, Text, Wording } from './finding';
 import {
   formatMagnitude,
   formatMoney,
@@ -84,9 +84,28 @@ export function describeTargetDistance({ value }: Observation): Wording {
   };
 }
 
+function describeLossSurprise(quarter: Text, gap: Text, isBeat: boolean): Wording {
+  return {
+    sentence: {
+      en: `${quarter.en} results were a loss, ${gap.en} ${isBeat ? 'better' : 'worse'} than analysts expected.`,
+      ko: `${quarter.ko}에 적자를 ${isBeat ? '냈지만' : '내며'} 예상치를 ${gap.ko} ${isBeat ? '웃돌았어요' : '밑돌았어요'}.`,
+    },
+    short: {
+      en: `Loss ${gap.en} ${isBeat ? 'better' : 'worse'} than expected`,
+      ko: `적자, 예상치 ${gap.ko} ${isBeat ? '상회' : '하회'}`,
+    },
+  };
+}
+
 export function describeSurprise({ value, facts }: Observation): Wording {
   const { actual = NaN, estimate = NaN, periodEnd } = facts.statements.announcement ?? {};
   const quarter = getQuarterName(facts, periodEnd);
+  const rate = formatMagnitude(value);
+  const gap = isPlainGrowth(value, estimate, actual)
+    ? { en: rate, ko: rate }
+    : formatMoney(Math.abs(actual - estimate), getTradingCurrency(facts));
+  if (actual < 0) return describeLossSurprise(quarter, gap, value > 0);
+
   // A financial company's announcement may be of either measure.
   const name = facts.security.isFinancial
     ? { en: 'profit', ko: '이익' }
@@ -95,26 +114,14 @@ export function describeSurprise({ value, facts }: Observation): Wording {
     value > 0
       ? { en: 'beat', ko: '웃돌았어요', noun: '상회' }
       : { en: 'missed', ko: '밑돌았어요', noun: '하회' };
-  const rate = formatMagnitude(value);
-  const gap = isPlainGrowth(value, estimate, actual)
-    ? { en: rate, ko: rate }
-    : formatMoney(Math.abs(actual - estimate), getTradingCurrency(facts));
-  const subject =
-    actual < 0
-      ? {
-          en: `${quarter.en} results were a loss ${value > 0 ? 'but' : 'and'}`,
-          ko: `${quarter.ko} 실적은 적자${value > 0 ? '지만' : '로,'}`,
-        }
-      : { en: `${quarter.en} ${name.en}`, ko: `${quarter.ko} ${name.ko}이` };
-  const shortSubject = actual < 0 ? { en: 'loss', ko: '손익' } : { en: 'profit', ko: name.ko };
   return {
     sentence: {
-      en: `${subject.en} ${verb.en} estimates by ${gap.en}.`,
-      ko: `${subject.ko} 예상치를 ${gap.ko} ${verb.ko}.`,
+      en: `${quarter.en} ${name.en} ${verb.en} estimates by ${gap.en}.`,
+      ko: `${quarter.ko} ${name.ko}이 예상치를 ${gap.ko} ${verb.ko}.`,
     },
     short: {
-      en: `${quarter.en} ${value > 0 && actual >= 0 ? `${shortSubject.en} ` : ''}${verb.en} estimates by ${gap.en}`,
-      ko: `${quarter.ko} ${shortSubject.ko} 예상치 ${gap.ko} ${verb.noun}`,
+      en: `Profit ${verb.en} estimates by ${gap.en}`,
+      ko: `${quarter.ko} ${name.ko} 예상치 ${gap.ko} ${verb.noun}`,
     },
   };
 }

@@ -18,7 +18,7 @@ type Explanation = Pick<
 interface SupportedFinding {
   finding: Finding;
   observation: Observation;
-  /** How far the metric and its part lie from the median, in the finding's direction. */
+  /** How extreme the metric and its part are. A heavier metric wins a close contest. */
   prominence: number;
 }
 
@@ -27,6 +27,7 @@ const RESERVED_WARNING_COUNT = 2;
 const WEAK_PART_LIMIT = 30;
 /** Below this total, a card leads with a warning. */
 const LOW_TOTAL_LIMIT = 40;
+const MAXIMUM_SHORT_LENGTH = { en: 34, ko: 22 };
 const FINDING_KINDS = {
   strength: { findings: STRENGTHS, direction: 1, percentileLimit: 70 },
   warning: { findings: WARNINGS, direction: -1, percentileLimit: 30 },
@@ -44,7 +45,7 @@ function listFindings(
     const { metricId } = finding;
     const value = stock.values[metricId];
     const percentile = stock.percentiles[metricId];
-    if (value === undefined || percentile === undefined) continue;
+    if (Number.isNaN(value)) continue;
     if (direction * (percentile - (finding.percentileLimit ?? percentileLimit)) < 0) continue;
     const observation = {
       value,
@@ -52,7 +53,8 @@ function listFindings(
       isRankedInGroup: () => isRankedInGroup(metricId, stock, distributions),
     };
     if (!finding.holds(observation)) continue;
-    const prominence = direction * (percentile + stock.parts[METRICS[metricId].part]);
+    const { part, weight } = METRICS[metricId];
+    const prominence = direction * (percentile + stock.parts[part]) + weight / 5;
     supported.push({ finding, observation, prominence });
   }
   return supported.sort((entry, other) => other.prominence - entry.prominence);
@@ -60,6 +62,10 @@ function listFindings(
 
 function describeFinding({ finding, observation }: SupportedFinding): Wording {
   return finding.describe(observation);
+}
+
+function fitsCard({ short }: Wording): boolean {
+  return short.en.length <= MAXIMUM_SHORT_LENGTH.en && short.ko.length <= MAXIMUM_SHORT_LENGTH.ko;
 }
 
 function selectTags(
@@ -90,7 +96,7 @@ function describeWeakestPart({ parts }: RatedStock): Text | undefined {
   };
 }
 
-/** For a stock about which no finding holds. */
+/** For a stock about which no finding holds, or whose figure is too long for a card. */
 function describeHighestPart(stock: RatedStock): Wording {
   const { parts, values } = stock;
   const imputedParts = listImputedParts(values);
@@ -125,8 +131,8 @@ export function explainScore(stock: RatedStock, distributions: PoolDistributions
   const [topWarning] = warnings;
   const leadingFinding = strengths[0] ?? topWarning;
   const lead = leadingFinding ? describeFinding(leadingFinding) : describeHighestPart(stock);
-  const { short } =
-    topWarning && stock.total < LOW_TOTAL_LIMIT ? describeFinding(topWarning) : lead;
+  const cardLead = topWarning && stock.total < LOW_TOTAL_LIMIT ? describeFinding(topWarning) : lead;
+  const { short } = fitsCard(cardLead) ? cardLead : describeHighestPart(stock);
 
   const supportingStrength = findSupportingStrength(strengths);
   const followUp =

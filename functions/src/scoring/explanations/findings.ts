@@ -115,20 +115,19 @@ export const STRENGTHS: Finding[] = [
     metricId: 'trailingEarningsYield',
     tag: 'lowPer',
     holds: ({ value }) => value >= 1 / MAXIMUM_LOW_PER,
-    describe: (observation) => describeLowMultiple(observation, { en: 'PER', ko: 'PER' }, 1),
+    describe: (observation) => describeLowMultiple(observation, 'per'),
   },
   {
     metricId: 'forwardEarningsYield',
     tag: null,
     holds: ({ value }) => value >= 1 / MAXIMUM_LOW_PER,
-    describe: (observation) =>
-      describeLowMultiple(observation, { en: 'forward PER', ko: '선행 PER' }, 1),
+    describe: (observation) => describeLowMultiple(observation, 'forwardPer'),
   },
   {
     metricId: 'bookYield',
     tag: 'lowPbr',
     holds: ({ value }) => value >= 1 / MAXIMUM_LOW_PBR,
-    describe: (observation) => describeLowMultiple(observation, { en: 'PBR', ko: 'PBR' }, 2),
+    describe: (observation) => describeLowMultiple(observation, 'pbr'),
   },
   {
     metricId: 'equityRatio',

@@ -1,5 +1,5 @@
 import type { IsoDate } from '@yukgak/domain/dates';
-import { formatAmount, formatNumber, formatPercent } from '@yukgak/domain/format';
+import { formatAmount, formatPercent } from '@yukgak/domain/format';
 import type { SignChange } from '@yukgak/domain/signChange';
 import type { ProfitMeasure } from '../facts/statements';
 import type { StockFacts } from '../facts/stockFacts';
@@ -27,11 +27,6 @@ export function formatRate(ratio: number): string {
 /** For sentences whose verb carries the direction. */
 export function formatMagnitude(ratio: number): string {
   return formatRate(Math.abs(ratio));
-}
-
-/** The multiple that is the inverse of `yieldRatio`: 0.125 gives 8.0. */
-export function formatMultiple(yieldRatio: number, fractionDigits: number): string {
-  return formatNumber(1 / yieldRatio, { fractionDigits });
 }
 
 export function formatMoney(amount: number, currency: string): Text {

@@ -1,31 +1,46 @@
+import { formatNumber } from '@yukgak/domain/format';
+import { upperFirst } from 'es-toolkit';
 import { AVERAGE_SESSION_COUNT } from '../metricFormulas';
-import type { Observation, Text, Wording } from './finding';
-import { formatMagnitude, formatMultiple, formatRate } from './phrases';
+import type { Observation, Wording } from './finding';
+import { formatMagnitude, formatRate } from './phrases';
 
+const MULTIPLES = {
+  per: { en: 'PER', ko: 'PER', fractionDigits: 1 },
+  forwardPer: { en: 'forward PER', ko: '선행 PER', fractionDigits: 1 },
+  pbr: { en: 'PBR', ko: 'PBR', fractionDigits: 2 },
+};
+
+const PEERS = {
+  industry: {
+    en: 'for its industry',
+    ko: '같은 업종에서',
+    shortEn: 'for industry',
+    shortKo: '업종 내',
+  },
+  pool: {
+    en: 'among the ranked stocks',
+    ko: '선정 종목 중에서',
+    shortEn: 'for market',
+    shortKo: '시장 내',
+  },
+};
+
+/** `value` is a yield, the inverse of the multiple. */
 export function describeLowMultiple(
   { value, isRankedInGroup }: Observation,
-  name: Text,
-  fractionDigits: number,
+  kind: keyof typeof MULTIPLES,
 ): Wording {
-  const multiple = formatMultiple(value, fractionDigits);
-  const peers = isRankedInGroup()
-    ? { en: 'its industry', shortEn: 'its industry', ko: '같은 업종에서', shortKo: '업종 내' }
-    : {
-        en: 'the ranked stocks',
-        shortEn: 'the market',
-        ko: '선정 종목 중에서',
-        shortKo: '시장 내',
-      };
+  const { en, ko, fractionDigits } = MULTIPLES[kind];
+  const multiple = formatNumber(1 / value, { fractionDigits });
+  const peers = isRankedInGroup() ? PEERS.industry : PEERS.pool;
   return {
     sentence: {
-      en: `The ${name.en} of ${multiple} is low ${isRankedInGroup() ? 'for' : 'among'} ${peers.en}.`,
-      ko: `${name.ko}이 ${multiple}배로 ${peers.ko} 낮은 편이에요.`,
+      en: `The ${en} of ${multiple} is low ${peers.en}.`,
+      ko: `${ko}이 ${multiple}배로 ${peers.ko} 낮은 편이에요.`,
     },
     short: {
-      en: name.en.includes(' ')
-        ? `Low ${name.en} of ${multiple}`
-        : `${name.en} ${multiple}, low for ${peers.shortEn}`,
-      ko: `${name.ko} ${multiple}배, ${peers.shortKo} 낮음`,
+      en: `${upperFirst(en)} ${multiple}, low ${peers.shortEn}`,
+      ko: `${ko} ${multiple}배, ${peers.shortKo} 낮음`,
     },
   };
 }

@@ -113,7 +113,7 @@ export function describeDebt({ facts }: Observation, level: 'low' | 'high'): Wor
   const isLow = level === 'low';
   return {
     sentence: {
-      en: `Debt is ${level}, at ${rate} of equity.`,
+      en: `The debt ratio is ${level}, at ${rate}.`,
       ko: `부채비율이 ${rate}로 ${isLow ? '낮아요' : '높아요'}.`,
     },
     short: {

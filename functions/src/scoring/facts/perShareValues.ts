@@ -1,3 +1,4 @@
+import type { IsoDate } from '@yukgak/domain/dates';
 import type { DatedValue, PerShareFigures } from '../../sources/marketHistory';
 import { combineSplits, type Split } from '../splitBasis';
 import { findPreferred, indexByQuarter, sumFourQuarters } from './quarters';
@@ -15,28 +16,37 @@ function isNewer(figures: PerShareFigures, other: PerShareFigures): boolean {
     : figures.periodEnd > other.periodEnd;
 }
 
+function adjustFigure(
+  figures: PerShareFigures | undefined,
+  field: 'eps' | 'trailingEps' | 'bps',
+  splits: Split[],
+  date: IsoDate,
+): number {
+  return figures
+    ? (figures[field] ?? NaN) * combineSplits(splits, figures.splitBasisDate, date)
+    : NaN;
+}
+
+function computeTrailingEps(
+  newest: PerShareFigures,
+  published: PerShareFigures[],
+  splits: Split[],
+  date: IsoDate,
+): number {
+  if (newest.trailingEps !== null) return adjustFigure(newest, 'trailingEps', splits, date);
+  const quarters = indexByQuarter(published, newest.periodEnd, 4, isNewer);
+  return sumFourQuarters((quarterIndex) =>
+    adjustFigure(quarters[quarterIndex], 'eps', splits, date),
+  );
+}
+
 export function selectPerShareValues(
   allFigures: PerShareFigures[],
   splits: Split[],
-  dates: ScoringDates,
+  { date, oldestPeriodEnd }: ScoringDates,
 ): PerShareValues {
-  const published = allFigures.filter(({ publishedDate }) => publishedDate <= dates.date);
-  const recent = published.filter(({ periodEnd }) => periodEnd >= dates.oldestPeriodEnd);
-
-  function adjustValue(
-    figures: PerShareFigures | undefined,
-    field: 'eps' | 'trailingEps' | 'bps',
-  ): number {
-    if (!figures) return NaN;
-    return (figures[field] ?? NaN) * combineSplits(splits, figures.splitBasisDate, dates.date);
-  }
-
-  function getTrailingEps(newest: PerShareFigures): number {
-    if (newest.trailingEps !== null) return adjustValue(newest, 'trailingEps');
-    const quarters = indexByQuarter(published, newest.periodEnd, 4, isNewer);
-    return sumFourQuarters((quarterIndex) => adjustValue(quarters[quarterIndex], 'eps'));
-  }
-
+  const published = allFigures.filter(({ publishedDate }) => publishedDate <= date);
+  const recent = published.filter(({ periodEnd }) => periodEnd >= oldestPeriodEnd);
   const newestEarnings = findPreferred(
     recent.filter(({ eps, trailingEps }) => eps !== null || trailingEps !== null),
     isNewer,
@@ -48,8 +58,11 @@ export function selectPerShareValues(
   return {
     trailingEps: newestEarnings && {
       date: newestEarnings.periodEnd,
-      value: getTrailingEps(newestEarnings),
+      value: computeTrailingEps(newestEarnings, published, splits, date),
     },
-    bps: newestBook && { date: newestBook.periodEnd, value: adjustValue(newestBook, 'bps') },
+    bps: newestBook && {
+      date: newestBook.periodEnd,
+      value: adjustFigure(newestBook, 'bps', splits, date),
+    },
   };
 }

@@ -1,5 +1,6 @@
 import type { IsoDate } from '@yukgak/domain/dates';
 import type { DailyPrice } from '../../sources/marketHistory';
+import { findIndexOnOrBefore } from './datedSeries';
 
 /** A stock's sessions up to a date: `prices[lastIndex]` is the newest one with a close. */
 export interface PriceWindow {
@@ -8,10 +9,9 @@ export interface PriceWindow {
 }
 
 export function getPriceWindow(prices: DailyPrice[], date: IsoDate): PriceWindow {
-  return {
-    prices,
-    lastIndex: prices.findLastIndex((price) => price.date <= date && price.close > 0),
-  };
+  let lastIndex = findIndexOnOrBefore(prices, date);
+  while (prices[lastIndex]?.close === 0) lastIndex--;
+  return { prices, lastIndex };
 }
 
 export function getDailyReturn({ close, basePrice }: DailyPrice): number {

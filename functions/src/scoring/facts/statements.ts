@@ -49,12 +49,13 @@ function findNewestReport<TReport extends Report>(
   reports: TReport[],
   dates: ScoringDates,
 ): TReport | undefined {
-  return findPreferred(
-    reports.filter(
-      ({ periodEnd, filedDate }) => periodEnd >= dates.oldestPeriodEnd && filedDate <= dates.date,
-    ),
-    isPreferredReport,
-  );
+  let newest: TReport | undefined;
+  for (const report of reports.toReversed()) {
+    if (report.periodEnd < (newest?.periodEnd ?? dates.oldestPeriodEnd)) continue;
+    if (report.filedDate <= dates.date && (!newest || isPreferredReport(report, newest)))
+      newest = report;
+  }
+  return newest;
 }
 
 function listQuarters(statements: IncomeStatement[], dates: ScoringDates): Statements['quarters'] {

@@ -1,4 +1,4 @@
-import type { DateRange } from '@yukgak/domain/dates';
+import type { IsoDate } from '@yukgak/domain/dates';
 import type {
   DailyPrice,
   DatedValue,
@@ -30,22 +30,22 @@ export interface StockFacts {
   targetPriceFourWeeksAgo: DatedValue | undefined;
 }
 
+function adjustTargetPrice(
+  target: DatedValue | undefined,
+  splits: Split[],
+  date: IsoDate,
+): DatedValue | undefined {
+  if (!target || !(target.value > 0)) return undefined;
+  return { date: target.date, value: target.value * combineSplits(splits, target.date, date) };
+}
+
 export function collectStockFacts(history: SecurityHistory, dates: ScoringDates): StockFacts {
-  const { security, prices } = history;
+  const { security, prices, targetPrices } = history;
   const splits = listSplits(prices);
   const priceWindow = getPriceWindow(prices, dates.date);
   const lastPrice = prices[priceWindow.lastIndex];
   const statements = selectStatements(history, dates);
   const reportedPeriodEnd = statements.quarters[0]?.periodEnd ?? dates.oldestPeriodEnd;
-
-  function findTargetPrice(range: DateRange): DatedValue | undefined {
-    const target = findSnapshot(history.targetPrices, range);
-    if (!target || !(target.value > 0)) return undefined;
-    return {
-      date: target.date,
-      value: target.value * combineSplits(splits, target.date, dates.date),
-    };
-  }
 
   return {
     history,
@@ -62,7 +62,11 @@ export function collectStockFacts(history: SecurityHistory, dates: ScoringDates)
       { reportedPeriodEnd, isFinancial: security.isFinancial },
       dates,
     ),
-    targetPrice: findTargetPrice(dates.current),
-    targetPriceFourWeeksAgo: findTargetPrice(dates.fourWeeksAgo),
+    targetPrice: adjustTargetPrice(findSnapshot(targetPrices, dates.current), splits, dates.date),
+    targetPriceFourWeeksAgo: adjustTargetPrice(
+      findSnapshot(targetPrices, dates.fourWeeksAgo),
+      splits,
+      dates.date,
+    ),
   };
 }
