@@ -1,3 +1,65 @@
 import type { account as english } from '../en/account';
 
-export const account: typeof english = {};
+export const account: typeof english = {
+  section: '계정',
+  signIn: '로그인',
+  signInHint: '관심 종목을 저장하고 점수 알림을 받아요',
+  signOut: '로그아웃',
+  signedOut: '로그아웃했어요',
+  signOutFailed: '로그아웃하지 못했어요. 이 기기의 알림을 끄려면 인터넷 연결이 필요해요.',
+  providers: { password: '이메일로 로그인', google: 'Google로 로그인' },
+  offline: '오프라인 상태예요. 인터넷에 연결한 뒤 이용해 주세요.',
+  unavailableOffline: '{{label}}, 오프라인에서는 사용할 수 없음',
+  reasons: {
+    watch: '로그인하면 이 종목을 관심 종목에 바로 담아 드려요.',
+    alert: '로그인하면 점수가 바뀔 때 알려 드려요.',
+    subscribe: 'PRO는 계정에 연결돼서 어느 기기에서나 쓸 수 있어요.',
+    general: '관심 종목과 알림을 어느 기기에서나 이어서 볼 수 있어요.',
+  },
+  modes: {
+    signIn: { title: '로그인', submit: '로그인' },
+    createAccount: { title: '회원가입', submit: '가입하기' },
+    resetPassword: { title: '비밀번호 재설정', submit: '재설정 링크 보내기' },
+  },
+  email: '이메일',
+  password: '비밀번호',
+  newPasswordHint: '{{count}}자 이상',
+  showPassword: '비밀번호 보기',
+  hidePassword: '비밀번호 숨기기',
+  forgotPassword: '비밀번호 찾기',
+  switchToCreate: '회원가입',
+  switchToSignIn: '로그인으로 돌아가기',
+  continueWithGoogle: 'Google로 계속하기',
+  resetDescription: '새 비밀번호를 정할 수 있는 링크를 이메일로 보내 드려요.',
+  resetSent: '가입된 이메일이라면 {{email}} 주소로 재설정 링크를 보냈어요.',
+  validation: {
+    emailRequired: '이메일을 입력해 주세요.',
+    passwordRequired: '비밀번호를 입력해 주세요.',
+    passwordTooShort: '{{count}}자 이상 입력해 주세요.',
+  },
+  errors: {
+    invalidCredentials: '이메일 또는 비밀번호가 맞지 않아요.',
+    invalidEmail: 'name@example.com 형식으로 입력해 주세요.',
+    emailInUse: '이미 가입된 이메일이에요. 로그인해 주세요.',
+    weakPassword: '더 안전한 비밀번호를 정해 주세요.',
+    userDisabled: '이용이 정지된 계정이에요.',
+    userMismatch: '로그인할 때 쓴 Google 계정을 선택해 주세요.',
+    tooManyRequests: '시도가 너무 많았어요. 몇 분 뒤에 다시 해 주세요.',
+    recentSignInRequired: '본인 확인 후 다시 시도해 주세요.',
+    network: '연결하지 못했어요. 인터넷 연결을 확인하고 다시 시도해 주세요.',
+    timeout: '응답이 늦어지고 있어요. 인터넷 연결을 확인하고 다시 시도해 주세요.',
+    unknown: '문제가 생겼어요. 다시 시도해 주세요.',
+  },
+  deletion: {
+    title: '계정 삭제',
+    description:
+      '관심 종목, 알림 설정, 알림함, 주간 리포트와 PRO 이용권이 모두 삭제되고 되돌릴 수 없어요.',
+    subscriptionWarning:
+      '계정을 삭제해도 스토어 결제는 해지되지 않아요. 스토어에서 구독을 먼저 해지해 주세요.',
+    passwordLabel: '본인 확인을 위해 비밀번호를 입력해 주세요',
+    wrongPassword: '비밀번호가 맞지 않아요.',
+    confirm: '계정 삭제하기',
+    confirmWithGoogle: 'Google로 확인하고 삭제하기',
+    done: '계정을 삭제했어요',
+  },
+};

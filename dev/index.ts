@@ -1,0 +1,5 @@
+import { registerRootComponent } from 'expo';
+
+import { createDevApp } from './app/createDevApp';
+
+registerRootComponent(createDevApp());

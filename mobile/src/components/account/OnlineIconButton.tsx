@@ -1,0 +1,31 @@
+import type { ComponentProps, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, StyleSheet, View } from 'react-native';
+
+import { useIsOnline } from '../../store/connectivitySlice';
+import { IconButton } from '../../ui/IconButton';
+import { showToast } from '../../ui/toast';
+
+type OnlineIconButtonProps = ComponentProps<typeof IconButton> & { offlineMessage: string };
+
+/** Disabled while offline, when a tap shows `offlineMessage` instead. */
+export function OnlineIconButton({
+  offlineMessage,
+  ...buttonProps
+}: OnlineIconButtonProps): ReactElement {
+  const { t } = useTranslation('account');
+  if (useIsOnline()) return <IconButton {...buttonProps} />;
+  return (
+    <Pressable accessible={false} focusable={false} onPress={() => showToast(offlineMessage)}>
+      <View style={styles.passThrough}>
+        <IconButton
+          {...buttonProps}
+          isDisabled
+          accessibilityLabel={t('unavailableOffline', { label: buttonProps.accessibilityLabel })}
+        />
+      </View>
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({ passThrough: { pointerEvents: 'none' } });

@@ -1,0 +1,66 @@
+import notifee, { AuthorizationStatus, EventType } from '@notifee/react-native';
+import type { Event, Notification, NotificationSettings } from '@notifee/react-native';
+import type { PushMessage } from '@yukgak/domain/documents/users';
+import { Linking, Platform } from 'react-native';
+
+import { createEmitter } from '../createEmitter';
+import type { PushPermission, PushService } from './pushService';
+
+function toPermission({ authorizationStatus }: NotificationSettings): PushPermission {
+  if (authorizationStatus === AuthorizationStatus.NOT_DETERMINED) return 'undetermined';
+  return authorizationStatus === AuthorizationStatus.DENIED ? 'denied' : 'granted';
+}
+
+/** Displays local notifications. A push vendor would supply the token and emit to `messages`. */
+export function createNotifeePush(): PushService {
+  const messages = createEmitter<PushMessage>();
+  const presses = createEmitter<string>();
+
+  function reportPress(notification: Notification | undefined): void {
+    const link = notification?.data?.link;
+    if (typeof link === 'string') presses.emit(link);
+  }
+
+  async function handleEvent({ type, detail }: Event): Promise<void> {
+    if (type === EventType.PRESS) reportPress(detail.notification);
+  }
+
+  // Notifee requires the background handler to be registered at startup, outside any component.
+  notifee.onBackgroundEvent(handleEvent);
+
+  return {
+    getPermission: async () => toPermission(await notifee.getNotificationSettings()),
+    requestPermission: async () => toPermission(await notifee.requestPermission()),
+    openSystemSettings: () => Linking.openSettings(),
+    getToken: async () => null,
+    onMessage: messages.subscribe,
+    async displayNotification({ title, body, link }, channelName) {
+      const channelId = await notifee.createChannel({ id: 'alerts', name: channelName });
+      await notifee.displayNotification({
+        title: escapeAndroidHtml(title),
+        body: escapeAndroidHtml(body),
+        data: { link },
+        android: { channelId, pressAction: { id: 'default' } },
+      });
+    },
+    clearNotifications: () => notifee.cancelAllNotifications(),
+    onNotificationPress(listener) {
+      const unsubscribeFromPresses = presses.subscribe(listener);
+      const unsubscribeFromEvents = notifee.onForegroundEvent(handleEvent);
+      // iOS reports the launching notification as a foreground event instead.
+      if (Platform.OS === 'android') {
+        void notifee.getInitialNotification().then((initial) => reportPress(initial?.notification));
+      }
+      return () => {
+        unsubscribeFromPresses();
+        unsubscribeFromEvents();
+      };
+    },
+  };
+}
+
+/** On Android, Notifee parses the title and body as HTML. */
+function escapeAndroidHtml(text: string): string {
+  if (Platform.OS !== 'android') return text;
+  return text.replaceAll('&', '&amp;').replaceAll('<', '&lt;').replaceAll('\n', '<br>');
+}

@@ -1,0 +1,66 @@
+import { millisecondsInDay } from 'date-fns/constants';
+import type { ScreenerRow } from './documents/screener';
+import type { WatchItem } from './documents/users';
+import type { TierLimits } from './limits';
+
+type WatchDayCount = TierLimits['watchDayCount'];
+
+export interface WatchEntry extends WatchItem {
+  /** Undefined for a stock that is no longer listed. */
+  stock: ScreenerRow | undefined;
+  total: number | null;
+  /** Null unless the stock has a score both then and now. */
+  changeSinceAdded: number | null;
+}
+
+export interface WatchlistSummary {
+  averageTotal: number | null;
+  averageChange: number | null;
+}
+
+export const WATCH_SORT_KEYS = ['addedAt', 'total', 'changeSinceAdded'] as const;
+export type WatchSortKey = (typeof WATCH_SORT_KEYS)[number];
+
+/** An expired item is hidden but stays on the server, so subscribing restores it. */
+export function isWatchItemVisible(
+  { addedAt }: Pick<WatchItem, 'addedAt'>,
+  watchDayCount: WatchDayCount,
+  currentTime: number,
+): boolean {
+  return watchDayCount === null || currentTime - addedAt <= watchDayCount * millisecondsInDay;
+}
+
+/** Clamped, because `addedAt` is the server's time and the device's clock may be behind it. */
+export function countDaysLeft(addedAt: number, watchDayCount: number, currentTime: number): number {
+  const elapsedDayCount = Math.floor((currentTime - addedAt) / millisecondsInDay);
+  return Math.min(watchDayCount, Math.max(0, watchDayCount - elapsedDayCount));
+}
+
+export function createWatchEntry(item: WatchItem, stock: ScreenerRow | undefined): WatchEntry {
+  const total = stock?.total ?? null;
+  const changeSinceAdded =
+    total === null || item.scoreAtAdd === null ? null : total - item.scoreAtAdd;
+  return { ...item, stock, total, changeSinceAdded };
+}
+
+/** Largest first; entries without a value come last. */
+export function sortWatchEntries(entries: WatchEntry[], sortKey: WatchSortKey): WatchEntry[] {
+  const getValue = (entry: WatchEntry): number => entry[sortKey] ?? Number.MIN_SAFE_INTEGER;
+  return [...entries].sort(
+    (first, second) => getValue(second) - getValue(first) || (first.code < second.code ? -1 : 1),
+  );
+}
+
+function computeKnownMean(values: (number | null)[]): number | null {
+  const knownValues = values.filter((value) => value !== null);
+  return knownValues.length === 0
+    ? null
+    : knownValues.reduce((sum, value) => sum + value) / knownValues.length;
+}
+
+export function summarizeWatchlist(entries: WatchEntry[]): WatchlistSummary {
+  return {
+    averageTotal: computeKnownMean(entries.map(({ total }) => total)),
+    averageChange: computeKnownMean(entries.map(({ changeSinceAdded }) => changeSinceAdded)),
+  };
+}
