@@ -1,1 +1,27 @@
-export const filings = {};
+export const filings = {
+  title: 'Filings',
+  allTypes: 'All',
+  amendedType: '{{typeName}} · amended',
+  scopes: {
+    label: 'Companies',
+    pool: 'Ranked {{poolSize}}',
+    watchlist: 'Watchlist',
+    all: 'All stocks',
+  },
+  clearStock: '{{name}}, show every company instead',
+  locked: 'Filings older than {{dayCount}} days',
+  empty: {
+    recent: 'No filings in the last {{dayCount}} days.',
+    ever: 'No filings yet.',
+    showAllTypes: 'Show all types',
+    showAllStocks: 'Show all stocks',
+  },
+  watchlist: {
+    guestTitle: 'Sign in to follow your stocks',
+    emptyTitle: 'Star a stock to watch it.',
+    message: 'Filings of the stocks you watch gather here.',
+    search: 'Search stocks',
+  },
+  errorTitle: 'Couldn’t load the filings',
+  nextPageFailed: 'Couldn’t load more filings',
+};

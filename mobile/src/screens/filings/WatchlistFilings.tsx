@@ -1,0 +1,57 @@
+import Star from 'lucide-react-native/icons/star';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { useAppNavigation } from '../../app/routes';
+import { SignInPrompt } from '../../components/account/SignInPrompt';
+import { DocumentListSkeleton } from '../../components/DocumentListSkeleton';
+import { QueryFallback } from '../../components/QueryFallback';
+import { useUser } from '../../store/sessionHooks';
+import { useWatchedCodes } from '../../store/watchlistHooks';
+import { spacing } from '../../theme/tokens';
+import { EmptyState } from '../../ui/EmptyState';
+import { ScrollContent } from '../../ui/ScrollContent';
+import { FilingList, SKELETON_ROW_COUNT } from './FilingList';
+import type { FilingListProps } from './FilingList';
+
+export function WatchlistFilings(listProps: Omit<FilingListProps, 'scope'>): ReactElement {
+  const { t } = useTranslation('filings');
+  const navigation = useAppNavigation();
+  const user = useUser();
+  const query = useWatchedCodes();
+  const codes = query.currentData;
+  if (codes && codes.length > 0)
+    return <FilingList {...listProps} scope={{ kind: 'stocks', codes }} />;
+
+  function renderFallback(): ReactNode {
+    if (!user)
+      return (
+        <SignInPrompt
+          icon={Star}
+          title={t('watchlist.guestTitle')}
+          message={t('watchlist.message')}
+        />
+      );
+    if (!codes)
+      return (
+        <QueryFallback
+          query={query}
+          skeleton={<DocumentListSkeleton rowCount={SKELETON_ROW_COUNT} />}
+          errorTitle={t('errorTitle')}
+        />
+      );
+    return (
+      <EmptyState
+        icon={Star}
+        title={t('watchlist.emptyTitle')}
+        message={t('watchlist.message')}
+        action={{ label: t('watchlist.search'), onPress: () => navigation.navigate('Search') }}
+      />
+    );
+  }
+
+  return <ScrollContent contentContainerStyle={styles.content}>{renderFallback()}</ScrollContent>;
+}
+
+const styles = StyleSheet.create({ content: { paddingTop: spacing.sm } });

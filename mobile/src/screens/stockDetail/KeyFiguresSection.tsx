@@ -1,0 +1,44 @@
+import type { StockDocument } from '@yukgak/domain/documents/stocks';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { KEY_FIGURE_IDS, useFigureFormat } from '../../components/useFigureFormat';
+import { spacing } from '../../theme/tokens';
+import { Card } from '../../ui/Card';
+import { SectionLabel } from '../../ui/SectionLabel';
+import { Text } from '../../ui/Text';
+
+export function KeyFiguresSection({ stock }: { stock: StockDocument }): ReactElement | null {
+  const { t } = useTranslation('stockDetail');
+  const { formatKeyFigure } = useFigureFormat();
+  if (KEY_FIGURE_IDS.every((figureId) => stock.keyFigures[figureId] === null)) return null;
+
+  return (
+    <>
+      <SectionLabel label={t('figures.title')} />
+      <Card style={styles.grid}>
+        {KEY_FIGURE_IDS.map((figureId) => (
+          <View key={figureId} accessible style={styles.cell}>
+            <Text size={12} color="muted">
+              {t(`figures.${figureId}`)}
+            </Text>
+            <Text
+              size={15}
+              weight="semibold"
+              color={stock.keyFigures[figureId] === null ? 'muted' : 'text'}
+              mono
+            >
+              {formatKeyFigure(figureId, stock)}
+            </Text>
+          </View>
+        ))}
+      </Card>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.md },
+  cell: { width: '50%', gap: 2 },
+});
