@@ -1,3 +1,5 @@
+import { PART_NAMES } from '@yukgak/domain/partNames';
+
 export const stock = {
   score: 'Score',
   scoreValue: 'score {{total}}',
@@ -7,12 +9,12 @@ export const stock = {
   bottomPercent: 'Bottom {{percent}}%',
   usGroups: { popular: 'Popular', quality: 'Key' },
   parts: {
-    consensus: 'Consensus',
-    qAccel: 'Quarterly acceleration',
-    valueGap: 'Valuation gap',
-    surprise: 'Earnings surprise',
-    soundness: 'Financial soundness',
-    priceAppeal: 'Price attractiveness',
+    consensus: PART_NAMES.consensus.en,
+    qAccel: PART_NAMES.qAccel.en,
+    valueGap: PART_NAMES.valueGap.en,
+    surprise: PART_NAMES.surprise.en,
+    soundness: PART_NAMES.soundness.en,
+    priceAppeal: PART_NAMES.priceAppeal.en,
   },
   shortParts: {
     consensus: 'Consensus',

@@ -1,3 +1,5 @@
+import { PART_NAMES } from '@yukgak/domain/partNames';
+
 import type { stock as english } from '../en/stock';
 
 export const stock: typeof english = {
@@ -9,12 +11,12 @@ export const stock: typeof english = {
   bottomPercent: '하위 {{percent}}%',
   usGroups: { popular: '인기', quality: '핵심' },
   parts: {
-    consensus: '컨센서스',
-    qAccel: '분기 가속',
-    valueGap: '밸류 갭',
-    surprise: '어닝 서프라이즈',
-    soundness: '재무 건전성',
-    priceAppeal: '가격 매력',
+    consensus: PART_NAMES.consensus.ko,
+    qAccel: PART_NAMES.qAccel.ko,
+    valueGap: PART_NAMES.valueGap.ko,
+    surprise: PART_NAMES.surprise.ko,
+    soundness: PART_NAMES.soundness.ko,
+    priceAppeal: PART_NAMES.priceAppeal.ko,
   },
   shortParts: {
     consensus: '컨센서스',
