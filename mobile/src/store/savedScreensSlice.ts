@@ -2,6 +2,8 @@ import { createSlice } from '@reduxjs/toolkit';
 import type { PayloadAction } from '@reduxjs/toolkit';
 import type { Criteria } from '@yukgak/domain/screening/criteria';
 
+export const MAXIMUM_SAVED_SCREEN_COUNT = 20;
+
 export interface SavedScreen {
   /** Unique among the saved screens. */
   name: string;

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
 import type { InvestorFlow } from './documents/market';
-import { sumFlows } from './investorFlows';
+import { getLargestFlowTypes, sumFlows } from './investorFlows';
 
 const FLOW: InvestorFlow = {
   code: 'MARKET',
@@ -29,5 +29,15 @@ describe('sumFlows', () => {
 
   it('gives no sum for no days', () => {
     expect(sumFlows([]).foreign).toBeNull();
+  });
+});
+
+describe('getLargestFlowTypes', () => {
+  it('returns the largest buyer, then the largest seller', () => {
+    expect(getLargestFlowTypes(FLOW)).toEqual(['foreign', 'individual']);
+  });
+
+  it('names no buyer when every known amount is a sale', () => {
+    expect(getLargestFlowTypes({ ...FLOW, foreign: null })).toEqual(['individual']);
   });
 });

@@ -1,4 +1,4 @@
-import type { InvestorFlow, InvestorType } from './documents/market';
+import { INVESTOR_TYPES, type InvestorFlow, type InvestorType } from './documents/market';
 
 /** Net buying in KRW; null where the source has no figure. */
 export type FlowAmounts = Record<InvestorType, number | null>;
@@ -22,4 +22,14 @@ export function sumFlows(flows: InvestorFlow[]): FlowAmounts {
     individual: sumAmounts('individual'),
     otherCorp: sumAmounts('otherCorp'),
   };
+}
+
+/** The largest net buyer, then the largest net seller; a side with no investor type is left out. */
+export function getLargestFlowTypes(amounts: FlowAmounts): InvestorType[] {
+  return [1, -1].flatMap((sign) => {
+    const getMagnitude = (type: InvestorType): number => sign * (amounts[type] ?? 0);
+    return INVESTOR_TYPES.filter((type) => getMagnitude(type) > 0)
+      .sort((first, second) => getMagnitude(second) - getMagnitude(first))
+      .slice(0, 1);
+  });
 }

@@ -1,3 +1,119 @@
 import type { discover as english } from '../en/discover';
 
-export const discover: typeof english = {};
+export const discover: typeof english = {
+  range: {
+    title: '점수 구간',
+    minimum: '최저 점수',
+    maximum: '최고 점수',
+    freeLimit: '무료는 {{freeWidth}}점 폭까지예요. PRO는 {{proWidth}}점까지 좁힐 수 있어요.',
+    proLimit: '구간은 {{proWidth}}점 폭까지 좁힐 수 있어요.',
+  },
+  resultCount_one: '{{formattedCount}}개 종목',
+  resultCount_other: '{{formattedCount}}개 종목',
+  empty: { title: '조건에 맞는 종목이 없어요. 구간을 넓혀 보세요.', reset: '조건 초기화' },
+  removeCondition: '{{label}} 조건 지우기',
+  revenueGrowthAbove: {
+    title: '매출 성장',
+    description: '최근 분기 매출을 1년 전과 비교해요. 금융회사는 제외돼요.',
+    option: '{{percent}} 초과',
+    chip: '매출 성장 > {{percent}}',
+  },
+  debtRatioBelow: {
+    title: '부채비율',
+    description: '부채를 자기자본으로 나눈 값이에요. 완전자본잠식 기업은 제외돼요.',
+    option: '{{percent}} 미만',
+    chip: '부채비율 < {{percent}}',
+  },
+  consensus: {
+    title: '컨센서스',
+    description: {
+      KR: '이익 추정치가 4주 동안 1% 넘게 바뀐 종목이에요.',
+      US: '목표주가가 4주 동안 1% 넘게 바뀐 종목이에요.',
+    },
+    KR: { up: '추정치 상향', down: '추정치 하향' },
+    US: { up: '목표가 상향', down: '목표가 하향' },
+  },
+  industry: '업종',
+  market: {
+    title: '시장',
+    description: '한국과 미국 종목은 따로 채점해서 한 목록에 섞지 않아요.',
+    KR: '한국',
+    KOSPI: 'KOSPI',
+    KOSDAQ: 'KOSDAQ',
+    US: '미국',
+  },
+  scope: {
+    title: '검색 대상',
+    description: '선정되지 않은 종목도 같은 기준으로 채점하지만 순위는 없어요.',
+    ranked: '선정 {{rankedCount}}',
+    all: '전체 종목',
+  },
+  parts: {
+    title: '항목 점수',
+    description: '항목마다 최저 점수를 정할 수 있어요. 80점 이상은 대략 상위 20%예요.',
+    any: '전체',
+    minimum: '{{part}} {{minimum}}+',
+    showResults_one: '{{formattedCount}}개 종목 보기',
+    showResults_other: '{{formattedCount}}개 종목 보기',
+  },
+  figures: {
+    revenueGrowth: '매출 {{value}}',
+    debtRatio: '부채비율 {{value}}',
+    marketCap: '시총 {{value}}',
+  },
+  sort: {
+    title: '정렬',
+    names: {
+      total: '점수 높은 순',
+      rise: '점수 많이 오른 순',
+      fall: '점수 많이 내린 순',
+      revenueGrowth: '매출 성장률 높은 순',
+      debtRatio: '부채비율 낮은 순',
+      marketCap: '시가총액 큰 순',
+    },
+    shortNames: {
+      total: '점수순',
+      rise: '상승순',
+      fall: '하락순',
+      revenueGrowth: '성장순',
+      debtRatio: '저부채순',
+      marketCap: '시총순',
+    },
+  },
+  screens: {
+    button: '조건 모음',
+    title: '조건 모음',
+    presets: '기본 조건',
+    saved: '이 기기에 저장한 조건',
+    nameLabel: '지금 조건 저장하기',
+    namePlaceholder: '이름',
+    save: '저장',
+    range: '{{minimum}}–{{maximum}}점',
+    conditionCount_one: '조건 {{count}}개',
+    conditionCount_other: '조건 {{count}}개',
+    delete: '{{name}} 삭제',
+    deleted: '‘{{name}}’ 조건을 삭제했어요.',
+    undo: '되돌리기',
+    errors: {
+      emptyName: '이름을 입력해 주세요.',
+      duplicateName: '같은 이름으로 저장한 조건이 있어요.',
+      full: '{{maximumCount}}개까지 저장할 수 있어요. 하나를 먼저 지워 주세요.',
+    },
+  },
+  presets: {
+    estimatesRaised: { name: '컨센서스 상향', description: '4주 동안 1% 넘게 상향' },
+    growthWithLowDebt: {
+      name: '매출 성장에 낮은 부채',
+      description: '매출 성장 20% 초과, 부채비율 100% 미만',
+    },
+    earningsSurprise: {
+      name: '어닝 서프라이즈에 실적 가속',
+      description: '서프라이즈 80점 이상, 분기 가속 60점 이상',
+    },
+    lowValuation: {
+      name: '낮은 밸류에 탄탄한 재무',
+      description: '밸류 갭 80점 이상, 재무 건전성 60점 이상',
+    },
+    estimatesCut: { name: '컨센서스 하향', description: '4주 동안 1% 넘게 하향' },
+  },
+};

@@ -1,3 +1,82 @@
 import type { market as english } from '../en/market';
 
-export const market: typeof english = {};
+export const market: typeof english = {
+  openFull: '전체 보기',
+  filings: '공시',
+  period: '기간',
+  dayCount_one: '{{count}}일',
+  dayCount_other: '{{count}}일',
+  notPublished: {
+    title: '아직 데이터가 없어요',
+    message: '거래일 다음 날 아침에 새 데이터가 올라와요.',
+  },
+  index: {
+    title: '시장 지수',
+    summary:
+      '코스피의 과열 정도와 투자심리를 0~100으로 나타내요. {{date}} 기준, 전 거래일 대비예요.',
+    close: '종가',
+    chart: '{{dayCount}}거래일 동안의 과열도와 투자심리',
+    componentsTitle: { overheat: '과열도 구성', sentiment: '투자심리 구성' },
+    components: {
+      priceToAverage: '코스피 120일 이격도',
+      return20d: '20일 수익률',
+      breadth: '60일선 위 종목 비율',
+      turnover: '시가총액 대비 거래대금',
+      advancingShare: '20일 상승 종목 비율',
+      volatility: '낮은 변동성',
+      netBuying: '외국인·기관 순매수',
+      creditSpread: '낮은 신용 스프레드',
+      exchangeRate: '원화 강세',
+      newsSentiment: '뉴스심리지수',
+    },
+    method:
+      '각 지수는 값이 있는 구성 요소의 평균이에요. 구성 요소는 그날 값이 최대 3년의 기록 중 어디쯤인지를 나타내고, 종목 비율은 그대로 써요.',
+  },
+  industries: {
+    title: '업종 지도',
+    count: '{{industryCount}}개 업종',
+    highestSummary: '{{name}} 점수가 가장 높아요.',
+    risenSummary: '4주 동안 {{industryCount}}개 중 {{risenCount}}개 업종이 올랐어요.',
+    noChangeYet: '점수가 4주 쌓이면 변화도 보여드려요.',
+    highlights: {
+      highest: '평균 1위',
+      biggestRise: '가장 많이 상승',
+      biggestFall: '가장 많이 하락',
+    },
+    averageScore: '평균 {{score}}점',
+    fourWeekChange: '4주 동안 {{change}}',
+    order: '정렬',
+    sortKeys: { avgScore: '점수순', change4w: '변화순' },
+    changeNote: '4주 전 대비',
+    legendLow: '낮음',
+    legendHigh: '평균 점수 높음',
+    method: '업종별 국내 선정 종목의 평균 점수예요.',
+  },
+  industrySearch: {
+    title: '업종별 점수 검색',
+    summary: '업종과 점수 구간을 골라 종목을 찾아요. 지금 최고점 종목이 있는 업종이에요.',
+    leader: '업종 1위 {{name}}',
+    allIndustries: '전체 업종',
+    all: '전체',
+  },
+  flow: {
+    title: '누가 사고 있나',
+    investors: {
+      foreign: '외국인',
+      institution: '기관',
+      individual: '개인',
+      otherCorp: '기타법인',
+    },
+    columns: { foreign: '외국인', institution: '기관', individual: '개인', otherCorp: '기타법인' },
+    bought: '{{investor}}이 {{amount}} 원을 순매수했어요.',
+    sold: '{{investor}}이 {{amount}} 원을 순매도했어요.',
+    netBuying: '코스피 순매수',
+    recentDays_one: '최근 {{count}}거래일',
+    recentDays_other: '최근 {{count}}거래일',
+    cumulative_one: '{{count}}일 누적',
+    cumulative_other: '{{count}}일 누적',
+    axisUnit: '단위: 억 원',
+    totalThrough: '{{date}}까지',
+    daily: '일별 순매수',
+  },
+};

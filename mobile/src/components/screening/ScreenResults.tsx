@@ -1,0 +1,130 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ListRenderItem } from '@shopify/flash-list';
+import { formatNumber } from '@yukgak/domain/format';
+import type { Criteria } from '@yukgak/domain/screening/criteria';
+import type { ScoreRange } from '@yukgak/domain/screening/scoreRange';
+import {
+  countByTotal,
+  filterByConditions,
+  filterByRange,
+  sortRows,
+} from '@yukgak/domain/screening/screenRows';
+import type { ScoredRow } from '@yukgak/domain/screening/screenRows';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import { useCallback, useDeferredValue, useMemo } from 'react';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { QueryState } from '../../store/queryState';
+import type { DecodedScreener } from '../../store/screeners';
+import { MIN_TOUCH_SIZE, spacing } from '../../theme/tokens';
+import { EmptyState } from '../../ui/EmptyState';
+import { Text } from '../../ui/Text';
+import { useContentPadding } from '../../ui/useContentPadding';
+import { useRefreshControl } from '../../ui/useRefreshControl';
+import { NotPublishedState } from '../NotPublishedState';
+import { QueryView } from '../QueryView';
+import { StockListSkeleton } from '../StockListSkeleton';
+import { StockRow } from '../StockRow';
+import { useOpenStock } from '../useOpenStock';
+import { ScoreRangeCard } from './ScoreRangeCard';
+import { useRowSubtitle } from './useRowSubtitle';
+
+/** By default FlashList scrolls to follow its first visible row, which would move the slider. */
+const KEEP_SCROLL_OFFSET = { disabled: true };
+
+interface ScreenResultsProps {
+  query: QueryState<DecodedScreener | null>;
+  criteria: Criteria;
+  onRangeChange: (range: ScoreRange) => void;
+  /** The next step of the empty state. */
+  onReset: () => void;
+  /** Drawn between the range card and the count. */
+  controls?: ReactNode;
+  /** Drawn beside the count. */
+  actions: ReactNode;
+}
+
+/** The range card, a live count and the matching stocks. Everything is computed on the device. */
+export function ScreenResults({
+  query,
+  criteria,
+  onRangeChange,
+  onReset,
+  controls,
+  actions,
+}: ScreenResultsProps): ReactElement {
+  const { t } = useTranslation('discover');
+  const contentPadding = useContentPadding();
+  const refreshControl = useRefreshControl(query.refetch);
+  const openStock = useOpenStock();
+  const getSubtitle = useRowSubtitle(criteria);
+
+  const { conditions, sortId, range } = criteria;
+  const screener = query.currentData;
+  const candidates = useMemo(
+    () => sortRows(filterByConditions(screener?.rows ?? [], conditions), sortId),
+    [screener, conditions, sortId],
+  );
+  const countsByTotal = useMemo(() => countByTotal(candidates), [candidates]);
+  // On a slow phone the list may skip steps of a drag; the thumb never waits for it.
+  const listRange = useDeferredValue(range);
+  const rows = useMemo(() => filterByRange(candidates, listRange), [candidates, listRange]);
+
+  const renderRow = useCallback<ListRenderItem<ScoredRow>>(
+    ({ item }) => <StockRow stock={item} subtitle={getSubtitle(item)} onPress={openStock} />,
+    [getSubtitle, openStock],
+  );
+
+  return (
+    <FlashList
+      data={rows}
+      renderItem={renderRow}
+      keyExtractor={({ code }) => code}
+      maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
+      contentContainerStyle={contentPadding}
+      refreshControl={refreshControl}
+      ListHeaderComponent={
+        <>
+          <ScoreRangeCard range={range} countsByTotal={countsByTotal} onChange={onRangeChange} />
+          <View style={styles.controls}>{controls}</View>
+          <View style={styles.summary}>
+            <Text accessibilityLiveRegion="polite" size={15} weight="bold" style={styles.count}>
+              {screener &&
+                t('resultCount', { count: rows.length, formattedCount: formatNumber(rows.length) })}
+            </Text>
+            {actions}
+          </View>
+        </>
+      }
+      ListEmptyComponent={
+        <QueryView query={query} skeleton={<StockListSkeleton />}>
+          {(loadedScreener) =>
+            loadedScreener ? (
+              <EmptyState
+                icon={SlidersHorizontal}
+                title={t('empty.title')}
+                action={{ label: t('empty.reset'), onPress: onReset }}
+              />
+            ) : (
+              <NotPublishedState onRetry={query.refetch} />
+            )
+          }
+        </QueryView>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { marginTop: spacing.sm },
+  summary: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.lg,
+  },
+  count: { flexGrow: 1 },
+});
