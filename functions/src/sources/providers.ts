@@ -2,6 +2,7 @@ import type { DateRange, IsoDate } from '@yukgak/domain/dates';
 import type { NewsItem } from '@yukgak/domain/documents/feeds';
 import type { InvestorFlow } from '@yukgak/domain/documents/market';
 import type { Market } from '@yukgak/domain/markets';
+import type { IndustryClassification } from './listing/industryGroups';
 import type {
   DailyPrice,
   DatedValue,
@@ -22,7 +23,6 @@ import type { FinancialReport, ReportPeriod } from './openDart/financialReport';
 // Dated series are oldest first.
 
 export type KoreanMarket = Exclude<Market, 'US'>;
-export type IndustryClassification = Pick<Security, 'industryId' | 'isFinancial'>;
 export type Statements = Pick<SecurityHistory, 'incomeStatements' | 'balanceSheets'>;
 
 export interface ExchangeListing extends Omit<
