@@ -25,7 +25,7 @@ export const FilingRow = memo(function FilingRow({
   const { t } = useTranslation(['filings', 'stock']);
   const { localize, formatDate } = useFormat();
   const companyName = localize(filing.corpName, filing.corpNameKo);
-  const typeName = t(`stock:filingTypes.${filing.type}`);
+  const typeName = t('stock:filingTypes', { returnObjects: true })[filing.type];
   const typeLabel = filing.isAmendment ? t('amendedType', { typeName }) : typeName;
   return (
     <DocumentRow

@@ -15,6 +15,7 @@ interface TypeChipsProps {
 
 export function TypeChips({ value, onChange }: TypeChipsProps): ReactElement {
   const { t } = useTranslation(['filings', 'stock']);
+  const typeNames = t('stock:filingTypes', { returnObjects: true });
   return (
     <ScrollView
       horizontal
@@ -26,7 +27,7 @@ export function TypeChips({ value, onChange }: TypeChipsProps): ReactElement {
       {Object.values(FILING_TYPES).map((type) => (
         <Chip
           key={type}
-          label={t(`stock:filingTypes.${type}`)}
+          label={typeNames[type]}
           isSelected={type === value}
           onPress={() => onChange(type === value ? null : type)}
         />

@@ -55,10 +55,14 @@ function MetricRow({
   const styles = useStyles();
   const { formatDate } = useFormat();
   const { formatMetric } = useFigureFormat();
-  const { weight, comparisonGroup } = METRICS[metricId];
+  const { part, weight, comparisonGroup } = METRICS[metricId];
 
   function describePeriod({ periodEnd, report }: MetricResult): string {
-    return t(report ? 'breakdown.quarterEnded' : 'breakdown.asOf', { date: formatDate(periodEnd) });
+    // A surprise is measured at the announcement, so it has a quarter but may have no report.
+    const isQuarterly = report !== null || part === 'surprise';
+    return t(isQuarterly ? 'breakdown.quarterEnded' : 'breakdown.asOf', {
+      date: formatDate(periodEnd),
+    });
   }
 
   function describeStanding({ percentile }: MetricResult): string {
