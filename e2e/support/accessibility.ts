@@ -26,7 +26,11 @@ function findControlViolations({
     ',',
   );
   return [...document.querySelectorAll<HTMLElement>(selector)].flatMap((element) => {
-    if (!element.checkVisibility() || element.closest('[aria-hidden="true"]')) return [];
+    if (
+      !element.checkVisibility() ||
+      element.closest('[aria-hidden="true"], [data-testid="dev-bar"]')
+    )
+      return [];
     // WCAG exempts a link inside a sentence from the size rule.
     if (getComputedStyle(element).display === 'inline') return [];
     const name = element.ariaLabel ?? element.innerText;

@@ -38,6 +38,11 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
     { scope: 'worker' },
   ],
   baseURL: async ({ ports }, provide) => provide(`http://localhost:${ports.bundler}`),
+  page: async ({ page }, provide) => {
+    // Against a dev server, a file saved during the test would otherwise reload the page.
+    await page.routeWebSocket(/\/(hot|message)/, () => undefined);
+    await provide(page);
+  },
   network: async ({ page, ports }, provide) => provide(observeNetwork(page, ports)),
   language: async ({ locale }, provide) => provide(locale?.startsWith('ko') ? 'ko' : 'en'),
   text: async ({ language }, provide) => provide(language === 'ko' ? koResources : enResources),
