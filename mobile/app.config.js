@@ -1,14 +1,7 @@
-/** `src/services/appConfig.ts` reads these values at run time. */
-const REQUIRED_VARIABLES = [
-  'FIREBASE_API_KEY',
-  'FIREBASE_PROJECT_ID',
-  'FIREBASE_APP_ID',
-  'GOOGLE_IOS_CLIENT_ID',
-  'GOOGLE_ANDROID_CLIENT_ID',
-];
+const REQUIRED_VARIABLES = ['FIREBASE_API_KEY', 'FIREBASE_PROJECT_ID', 'FIREBASE_APP_ID'];
 
 /**
- * Adds the deployment's settings to app.json.
+ * Adds the deployment's settings to app.json. `src/services/appConfig.ts` reads them at run time.
  * @param {import('expo/config').ConfigContext} context
  * @returns {Partial<import('expo/config').ExpoConfig>}
  */

@@ -2,7 +2,8 @@ import Constants from 'expo-constants';
 
 interface AppConfig {
   firebase: { apiKey: string; projectId: string; appId: string };
-  googleClientIds: { ios: string; android: string };
+  /** Google sign-in is offered only on a platform that has one. */
+  googleClientIds: { ios?: string; android?: string };
 }
 
 /** The values that app.config.js checked and embedded at build time. */

@@ -1,9 +1,9 @@
 import { SCHEMA_VERSION } from '@yukgak/domain/documents/stored';
+import { FirebaseError } from 'firebase/app';
 import {
   collection,
   deleteDoc,
   doc,
-  FirestoreError,
   getDoc,
   getDocs,
   limit,
@@ -31,9 +31,9 @@ const REQUEST_TIMEOUT_MS = 15_000;
 
 function getErrorCode(error: unknown): DatabaseErrorCode {
   if (error instanceof TimeoutError) return 'timeout';
-  if (error instanceof FirestoreError && error.code === 'permission-denied')
+  if (error instanceof FirebaseError && error.code === 'permission-denied')
     return 'permissionDenied';
-  if (error instanceof FirestoreError && error.code === 'not-found') return 'notFound';
+  if (error instanceof FirebaseError && error.code === 'not-found') return 'notFound';
   return 'unavailable';
 }
 

@@ -46,12 +46,13 @@ export function createTestServices({
   storage = createFakeStorage(),
 }: TestServiceOptions = {}): TestServices {
   const clock = createFakeClock(time);
+  const connectivity = createFakeConnectivity(isOnline);
   return {
     auth: createFakeAuth(user),
     billing: createFakeBilling(entitlement),
     clock,
-    connectivity: createFakeConnectivity(isOnline),
-    database: createFakeDatabase(documents, clock),
+    connectivity,
+    database: createFakeDatabase(documents, { clock, connectivity }),
     DocumentViewer: FakeDocumentViewer,
     push: createFakePush(),
     storage,

@@ -8,7 +8,7 @@ import type {
   QueryOrder,
   WritableFields,
 } from '../services/database';
-import type { Clock } from '../services/services';
+import type { Services } from '../services/services';
 
 export interface DatabaseRequest {
   method: keyof Database;
@@ -85,7 +85,7 @@ function evaluateQuery(
 
 export function createFakeDatabase(
   initialDocuments: Record<string, object>,
-  clock: Clock,
+  { clock, connectivity }: Pick<Services, 'clock' | 'connectivity'>,
 ): FakeDatabase {
   const documents = new Map(Object.entries(initialDocuments));
   const requests: DatabaseRequest[] = [];
@@ -94,6 +94,8 @@ export function createFakeDatabase(
 
   async function receiveRequest(request: DatabaseRequest): Promise<void> {
     requests.push(request);
+    if (!(await connectivity.getIsOnline()))
+      throw new DatabaseError('unavailable', 'The device is offline');
     for (const [pathPrefix, hold] of holds) {
       if (request.path.startsWith(pathPrefix)) await hold;
     }
