@@ -47,12 +47,12 @@ function deriveIncomeStatement(
     netIncome: deriveAmount('netIncome'),
   };
   if (Object.values(amounts).every((amount) => amount === null)) return [];
-  return [{ ...pickReportFields(report), filedDate, ...amounts, preTaxIncome: null }];
+  return [{ preTaxIncome: null, ...amounts, ...pickReportFields(report), filedDate }];
 }
 
 function deriveBalanceSheet(report: FinancialReport): BalanceSheet[] {
   if (Object.values(report.balance).every((amount) => amount === null)) return [];
-  return [{ ...pickReportFields(report), ...report.balance }];
+  return [Object.assign(pickReportFields(report), report.balance)];
 }
 
 /**

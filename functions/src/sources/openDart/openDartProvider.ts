@@ -12,7 +12,7 @@ import { parseMissingAmounts, parseReports } from './parseReports';
 const FILINGS_PAGE_SIZE = 100;
 const REPORT_BATCH_SIZE = 50;
 const CORP_CLASSES: Record<KoreanMarket, string> = { KOSPI: 'Y', KOSDAQ: 'K' };
-const REPORT_CODES: Record<FiscalQuarter, string> = {
+export const REPORT_CODES: Record<FiscalQuarter, string> = {
   1: '11013',
   2: '11012',
   3: '11014',
