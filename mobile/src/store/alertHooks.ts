@@ -15,8 +15,12 @@ export function useAlerts(): QueryState<AlertPreference[]> {
 }
 
 /** Newest first. */
-export function useNotifications(): QueryState<InboxNotification[]> {
-  const query = alertsApi.useGetNotificationsQuery(useUser()?.uid ?? skipToken);
+export function useNotifications({ refetchOnMountOrArgChange = false } = {}): QueryState<
+  InboxNotification[]
+> {
+  const query = alertsApi.useGetNotificationsQuery(useUser()?.uid ?? skipToken, {
+    refetchOnMountOrArgChange,
+  });
   return replaceQueryData(query, useAppSelector(selectNotifications));
 }
 

@@ -1,5 +1,3 @@
-import { useLinkTo } from '@react-navigation/native';
-import { LINK_PREFIX } from '@yukgak/domain/deepLinks';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,13 +6,14 @@ import { useServices } from '../../services/services';
 import { alertsApi } from '../../store/alerts';
 import { useIsOnline } from '../../store/connectivitySlice';
 import { useAppDispatch } from '../../store/hooks';
+import { useOpenAppLink } from './useOpenAppLink';
 
 /** Registers this device for the alerts of `uid`, displays each message and follows a tapped one. */
 export function useNotificationDelivery(uid: string | null): void {
   const { t } = useTranslation('alerts');
   const { push } = useServices();
   const dispatch = useAppDispatch();
-  const linkTo = useLinkTo();
+  const openAppLink = useOpenAppLink();
   const language = useLanguage();
   const isOnline = useIsOnline();
   // A vendor issues the token only after permission is granted.
@@ -35,11 +34,5 @@ export function useNotificationDelivery(uid: string | null): void {
     });
   }, [dispatch, push, t, uid]);
 
-  useEffect(
-    () =>
-      push.onNotificationPress((link) => {
-        if (link.startsWith(LINK_PREFIX)) linkTo(link.replace(LINK_PREFIX, '/'));
-      }),
-    [linkTo, push],
-  );
+  useEffect(() => push.onNotificationPress(openAppLink), [openAppLink, push]);
 }

@@ -43,7 +43,6 @@ export const alerts = {
       message: 'Tap the bell on a stock. When its score moves, you’ll see what changed and why.',
     },
     showAll: 'Show all {{count}}',
-    openReport: 'Read the report',
     limit: 'Showing your latest {{count}} notifications.',
   },
 };

@@ -29,7 +29,6 @@ export const paywall = {
     yearly: 'Renews yearly at {{price}} until you cancel in your app store.',
   },
   plansErrorTitle: 'Couldn’t load the plans',
-  notOnSale: 'Subscriptions aren’t on sale yet.',
   subscribe: 'Subscribe',
   restore: 'Restore',
   offline: 'You’re offline. Reconnect to subscribe or restore.',
@@ -43,7 +42,6 @@ export const paywall = {
     unavailable: 'Subscriptions aren’t on sale yet.',
   },
   subscription: {
-    section: 'Subscription',
     manage: 'Manage subscription',
     freePlan: 'Free plan',
     activeUntil: 'PRO until {{date}}',

@@ -48,7 +48,6 @@ export const alerts: typeof english = {
       message: '종목 화면에서 종 모양을 눌러 두면 점수가 얼마나, 왜 바뀌었는지 알려 드려요.',
     },
     showAll: '{{count}}종목 모두 보기',
-    openReport: '리포트 읽기',
     limit: '최근 알림 {{count}}개까지 보여 드려요.',
   },
 };

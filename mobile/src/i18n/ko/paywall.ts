@@ -31,7 +31,6 @@ export const paywall: typeof english = {
     yearly: '스토어에서 해지하기 전까지 매년 {{price}}에 자동 갱신돼요.',
   },
   plansErrorTitle: '요금제를 불러오지 못했어요',
-  notOnSale: '구독은 아직 판매하지 않아요.',
   subscribe: '구독하기',
   restore: '구매 복원',
   offline: '오프라인에서는 구독하거나 복원할 수 없어요.',
@@ -45,7 +44,6 @@ export const paywall: typeof english = {
     unavailable: '구독은 아직 판매하지 않아요.',
   },
   subscription: {
-    section: '구독',
     manage: '구독 관리',
     freePlan: '무료 이용 중',
     activeUntil: '{{date}}까지 PRO',

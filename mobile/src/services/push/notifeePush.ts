@@ -40,7 +40,7 @@ export function createNotifeePush(): PushService {
         title: escapeAndroidHtml(title),
         body: escapeAndroidHtml(body),
         data: { link },
-        android: { channelId, pressAction: { id: 'default' } },
+        android: { channelId, smallIcon: 'notification_icon', pressAction: { id: 'default' } },
       });
     },
     clearNotifications: () => notifee.cancelAllNotifications(),

@@ -1,0 +1,83 @@
+import { FlashList } from '@shopify/flash-list';
+import type { IsoDate } from '@yukgak/domain/dates';
+import Newspaper from 'lucide-react-native/icons/newspaper';
+import { parser } from 'markdown-to-jsx/native';
+import { useMemo } from 'react';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { useAppNavigation } from '../../app/routes';
+import { OfflineBanner } from '../../components/OfflineBanner';
+import { QueryView } from '../../components/QueryView';
+import { useFormat } from '../../components/useFormat';
+import { useGetDigestQuery } from '../../store/digests';
+import { spacing } from '../../theme/tokens';
+import { EmptyState } from '../../ui/EmptyState';
+import { Skeleton } from '../../ui/Skeleton';
+import { SkeletonGroup } from '../../ui/SkeletonGroup';
+import { useContentPadding } from '../../ui/useContentPadding';
+import { useRefreshControl } from '../../ui/useRefreshControl';
+import { MarkdownBlock } from './MarkdownBlock';
+
+// A report quotes company names and filing titles, which must never turn into markup or links.
+const PARSER_OPTIONS = {
+  forceBlock: true,
+  disableParsingRawHTML: true,
+  disableAutoLink: true,
+  disableFrontmatter: true,
+};
+
+/** Each Markdown block is a list item, so a report on hundreds of stocks renders only what is visible. */
+export function Report({ uid, weekOf }: { uid: string; weekOf: IsoDate }): ReactElement {
+  const { t } = useTranslation('digests');
+  const { localize } = useFormat();
+  const navigation = useAppNavigation();
+  const query = useGetDigestQuery({ uid, weekOf });
+  const digest = query.currentData;
+  const markdown = digest ? localize(digest.reportMd, digest.reportMdKo) : null;
+  const blocks = useMemo(
+    () => (markdown === null ? [] : parser(markdown, PARSER_OPTIONS)),
+    [markdown],
+  );
+
+  return (
+    <>
+      <OfflineBanner query={query} />
+      <FlashList
+        data={blocks}
+        getItemType={({ type }) => type}
+        renderItem={({ item }) => <MarkdownBlock node={item} />}
+        contentContainerStyle={useContentPadding()}
+        refreshControl={useRefreshControl(query.refetch)}
+        ListEmptyComponent={
+          <QueryView query={query} skeleton={<ReportSkeleton />} errorTitle={t('reportErrorTitle')}>
+            {() => (
+              <EmptyState
+                icon={Newspaper}
+                title={t('missing.title')}
+                action={{ label: t('missing.action'), onPress: () => navigation.popTo('Digests') }}
+              />
+            )}
+          </QueryView>
+        }
+      />
+    </>
+  );
+}
+
+function ReportSkeleton(): ReactElement {
+  return (
+    <SkeletonGroup style={styles.skeleton}>
+      <Skeleton width="60%" height={26} />
+      <Skeleton />
+      <Skeleton width="80%" />
+      <Skeleton height={160} />
+      <Skeleton width="45%" height={18} />
+      <Skeleton />
+      <Skeleton width="70%" />
+    </SkeletonGroup>
+  );
+}
+
+const styles = StyleSheet.create({ skeleton: { gap: spacing.md } });

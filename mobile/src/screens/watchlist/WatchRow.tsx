@@ -1,0 +1,121 @@
+import { countDaysLeft } from '@yukgak/domain/watchlist';
+import type { WatchEntry } from '@yukgak/domain/watchlist';
+import StarOff from 'lucide-react-native/icons/star-off';
+import { memo } from 'react';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { OnlineIconButton } from '../../components/account/OnlineIconButton';
+import { useUnwatchStock } from '../../components/account/useUnwatchStock';
+import { ChangeText } from '../../components/ChangeText';
+import { ScoreText } from '../../components/ScoreText';
+import { useDescribeStock } from '../../components/useDescribeStock';
+import { useFormat } from '../../components/useFormat';
+import { useOpenStock } from '../../components/useOpenStock';
+import { useClockValue } from '../../store/useToday';
+import { spacing } from '../../theme/tokens';
+import { Card } from '../../ui/Card';
+import { Text } from '../../ui/Text';
+import { TextSpan } from '../../ui/TextSpan';
+import { ScoreSparkline } from './ScoreSparkline';
+
+const EXPIRY_WARNING_DAY_COUNT = 3;
+const NARROW_WINDOW_WIDTH = 360;
+
+interface WatchRowProps {
+  entry: WatchEntry;
+  uid: string;
+  watchDayCount: number | null;
+  isEditing: boolean;
+}
+
+export const WatchRow = memo(function WatchRow({
+  entry,
+  uid,
+  watchDayCount,
+  isEditing,
+}: WatchRowProps): ReactElement {
+  const { t } = useTranslation(['watchlist', 'stock']);
+  const { getName } = useFormat();
+  const describeStock = useDescribeStock();
+  const openStock = useOpenStock();
+  const unwatchStock = useUnwatchStock();
+  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const { code, addedAt, scoreAtAdd, total, changeSinceAdded } = entry;
+  const daysLeft = useClockValue((currentTime) =>
+    watchDayCount === null ? null : countDaysLeft(addedAt, watchDayCount, currentTime),
+  );
+
+  const stock = entry.stock ?? {
+    code,
+    name: code,
+    nameKo: code,
+    unscoredReason: 'delisted' as const,
+  };
+  const addedText = scoreAtAdd === null ? t('addedUnscored') : t('addedAt', { total: scoreAtAdd });
+  const daysLeftText = daysLeft === null ? undefined : t('daysLeft', { count: daysLeft });
+  const unscoredText = stock.unscoredReason
+    ? t(`stock:unscoredReasons.${stock.unscoredReason}`)
+    : undefined;
+  const isExpiring = daysLeft !== null && daysLeft <= EXPIRY_WARNING_DAY_COUNT;
+
+  return (
+    <View style={styles.row}>
+      <Card
+        accessibilityLabel={describeStock(
+          { ...stock, total, delta: changeSinceAdded },
+          unscoredText,
+          addedText,
+          daysLeftText,
+        )}
+        onPress={() => openStock(stock)}
+        style={styles.card}
+        testID="watch-row"
+      >
+        <View style={styles.labels}>
+          <Text size={15} weight="semibold" numberOfLines={1}>
+            {getName(stock)}
+          </Text>
+          <Text size={12} color="muted">
+            {[unscoredText, addedText].filter(Boolean).join(' · ')}
+            {daysLeftText && ' · '}
+            {isExpiring ? (
+              <TextSpan weight="semibold" color="text">
+                {daysLeftText}
+              </TextSpan>
+            ) : (
+              daysLeftText
+            )}
+          </Text>
+        </View>
+        {!isEditing && total !== null && <ScoreSparkline code={code} width={isNarrow ? 40 : 60} />}
+        <View style={styles.figures}>
+          <ScoreText total={total} size={24} />
+          <ChangeText value={changeSinceAdded} />
+        </View>
+      </Card>
+      {isEditing && (
+        <OnlineIconButton
+          icon={StarOff}
+          accessibilityLabel={t('removeStock', { name: getName(stock) })}
+          offlineMessage={t('offline')}
+          onPress={() => unwatchStock({ uid, code })}
+        />
+      )}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  card: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.md,
+  },
+  labels: { flex: 1, gap: 2 },
+  figures: { minWidth: 36, alignItems: 'flex-end' },
+});

@@ -1,0 +1,123 @@
+import { FlashList } from '@shopify/flash-list';
+import { TIER_LIMITS } from '@yukgak/domain/limits';
+import { createWatchEntry, sortWatchEntries } from '@yukgak/domain/watchlist';
+import type { WatchSortKey } from '@yukgak/domain/watchlist';
+import Star from 'lucide-react-native/icons/star';
+import { useMemo, useState } from 'react';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useAppNavigation } from '../../app/routes';
+import { LockedRow } from '../../components/LockedRow';
+import { OfflineBanner } from '../../components/OfflineBanner';
+import { QueryView } from '../../components/QueryView';
+import { StockListSkeleton } from '../../components/StockListSkeleton';
+import { useLimits } from '../../store/sessionHooks';
+import { useStocksByCode } from '../../store/useStocksByCode';
+import { useWatchlist } from '../../store/watchlistHooks';
+import { spacing } from '../../theme/tokens';
+import { EmptyState } from '../../ui/EmptyState';
+import { useContentPadding } from '../../ui/useContentPadding';
+import { useRefreshControl } from '../../ui/useRefreshControl';
+import { ProLinks } from './ProLinks';
+import { WatchlistToolbar } from './WatchlistToolbar';
+import { WatchlistSummary } from './WatchlistSummary';
+import { WatchRow } from './WatchRow';
+
+export function WatchedStockList({ uid }: { uid: string }): ReactElement {
+  const { t } = useTranslation('watchlist');
+  const navigation = useAppNavigation();
+  const { watchDayCount, hasScoreTracking } = useLimits();
+  const [sortKey, setSortKey] = useState<WatchSortKey>('addedAt');
+  const [isEditing, setIsEditing] = useState(false);
+
+  const watchlistQuery = useWatchlist();
+  const { items, hiddenCount = 0 } = watchlistQuery.currentData ?? {};
+  const query = useStocksByCode(watchlistQuery, items?.map(({ code }) => code) ?? []);
+  const stocks = query.currentData;
+  const entries = useMemo(
+    () =>
+      items && stocks
+        ? sortWatchEntries(
+            items.map((item) => createWatchEntry(item, stocks.findStock(item.code))),
+            sortKey,
+          )
+        : [],
+    [items, stocks, sortKey],
+  );
+  const hasEntries = entries.length > 0;
+  if (isEditing && !hasEntries) setIsEditing(false);
+  // A subscriber's list has no limit, so their links go above it.
+  const areLinksFirst = hasScoreTracking && hasEntries;
+
+  return (
+    <>
+      <OfflineBanner query={query} date={stocks?.date} />
+      <FlashList
+        data={entries}
+        keyExtractor={({ code }) => code}
+        renderItem={({ item }) => (
+          <WatchRow entry={item} uid={uid} watchDayCount={watchDayCount} isEditing={isEditing} />
+        )}
+        ItemSeparatorComponent={RowSeparator}
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={useContentPadding()}
+        refreshControl={useRefreshControl(query.refetch)}
+        ListHeaderComponent={
+          hasEntries ? (
+            <>
+              <WatchlistSummary entries={entries} />
+              {areLinksFirst && <ProLinks />}
+              <WatchlistToolbar
+                sortKey={sortKey}
+                onSortKeyChange={setSortKey}
+                isEditing={isEditing}
+                onIsEditingChange={setIsEditing}
+              />
+            </>
+          ) : null
+        }
+        ListEmptyComponent={
+          <QueryView
+            query={query}
+            skeleton={<StockListSkeleton rowCount={4} isCardList />}
+            errorTitle={t('errorTitle')}
+          >
+            {() => (
+              <EmptyState
+                icon={Star}
+                title={t('empty.title')}
+                message={t('empty.message')}
+                action={{ label: t('empty.action'), onPress: () => navigation.navigate('Search') }}
+              />
+            )}
+          </QueryView>
+        }
+        ListFooterComponent={
+          <>
+            {hiddenCount > 0 && (
+              <LockedRow
+                label={t('hidden', {
+                  count: hiddenCount,
+                  dayCount: TIER_LIMITS.free.watchDayCount,
+                })}
+                style={styles.hiddenRow}
+              />
+            )}
+            {!areLinksFirst && <ProLinks />}
+          </>
+        }
+      />
+    </>
+  );
+}
+
+function RowSeparator(): ReactElement {
+  return <View style={styles.separator} />;
+}
+
+const styles = StyleSheet.create({
+  separator: { height: spacing.sm },
+  hiddenRow: { marginTop: spacing.sm },
+});
