@@ -5,9 +5,11 @@ import type { Clock, PushSender } from '@yukgak/functions/dependencies';
 import { buildWeeklyDigests } from '@yukgak/functions/digests/buildWeeklyDigests';
 import { findLatestPublishedWeek } from '@yukgak/functions/digests/publishedWeek';
 import { publishDay } from '@yukgak/functions/publish/publishDay';
-import { publishFilings } from '@yukgak/functions/publish/publishFilings';
-import { publishInvestorFlows } from '@yukgak/functions/publish/publishInvestorFlows';
-import { publishNews } from '@yukgak/functions/publish/publishNews';
+import {
+  publishFilings,
+  publishInvestorFlows,
+  publishNews,
+} from '@yukgak/functions/publish/publishFeeds';
 import type { FeedSource, MarketSource } from '@yukgak/functions/sources/marketSource';
 import type { Firestore } from 'firebase-admin/firestore';
 
