@@ -18,18 +18,20 @@ const MAXIMUM_NAME_LENGTH = 40;
 
 interface SaveScreenFormProps {
   criteria: Criteria;
-  name: string;
+  initialName: string;
   onNameChange: (name: string) => void;
 }
 
 export function SaveScreenForm({
   criteria,
-  name,
+  initialName,
   onNameChange,
 }: SaveScreenFormProps): ReactElement {
   const { t } = useTranslation('discover');
   const dispatch = useAppDispatch();
   const savedScreens = useAppSelector(selectSavedScreens);
+  // A sheet's props arrive one render late, and a stale `value` would break Hangul composition.
+  const [name, setName] = useState(initialName);
   const [isErrorShown, setIsErrorShown] = useState(false);
   const trimmedName = name.trim();
 
@@ -43,11 +45,16 @@ export function SaveScreenForm({
   }
   const error = getError();
 
+  function changeName(nextName: string): void {
+    setName(nextName);
+    onNameChange(nextName);
+  }
+
   function saveScreen(): void {
     setIsErrorShown(error !== undefined);
     if (error !== undefined) return;
     dispatch(screenSaved({ name: trimmedName, criteria }));
-    onNameChange('');
+    changeName('');
     Keyboard.dismiss();
   }
 
@@ -59,7 +66,7 @@ export function SaveScreenForm({
       maxLength={MAXIMUM_NAME_LENGTH}
       returnKeyType="done"
       error={isErrorShown ? error : undefined}
-      onChangeText={onNameChange}
+      onChangeText={changeName}
       onSubmitEditing={saveScreen}
       trailing={
         <Button

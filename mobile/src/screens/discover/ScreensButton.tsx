@@ -44,7 +44,7 @@ export function ScreensButton({ criteria, onApply }: ScreensButtonProps): ReactE
         onPress={() => setIsOpen(true)}
       />
       <Sheet isOpen={isOpen} title={t('screens.title')} onClose={() => setIsOpen(false)}>
-        <SaveScreenForm criteria={criteria} name={draftName} onNameChange={setDraftName} />
+        <SaveScreenForm criteria={criteria} initialName={draftName} onNameChange={setDraftName} />
         <SavedScreenList onApply={applyCriteria} />
         <SectionLabel label={t('screens.presets')} />
         {PRESET_IDS.map((presetId) => (
