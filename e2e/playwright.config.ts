@@ -34,6 +34,7 @@ export default defineConfig<SceneOptions>({
   projects: [
     { name: 'acceptance', testDir: 'acceptance' },
     { name: 'flows', testDir: 'flows' },
+    { name: 'benchmark', testDir: 'benchmark', workers: 1 },
     { name: 'dark-en', ...SCENES, use: { deviceScaleFactor: 2 } },
     {
       name: 'light-ko',

@@ -1,7 +1,7 @@
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { build } from 'esbuild';
-import functionsPackage from '../functions/package.json';
+import functionsPackage from '../functions/package.json' with { type: 'json' };
 
 const EXTERNAL_PACKAGES = ['firebase-admin', 'firebase-functions'] as const;
 

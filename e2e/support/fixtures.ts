@@ -1,8 +1,7 @@
 import { test as base, expect } from '@playwright/test';
 import { getDevPorts, type DevPorts } from '@yukgak/dev/ports';
 import type { Language } from '@yukgak/domain/markets';
-import { enResources } from '@yukgak/mobile/src/i18n/enResources';
-import { koResources } from '@yukgak/mobile/src/i18n/koResources';
+import { enResources, koResources } from './appText';
 import { connectBackend, type Backend } from './backend';
 import { observeNetwork, type Network } from './network';
 
