@@ -2,11 +2,6 @@ export const home = {
   scoreDate: 'Scores from {{date}} close',
   stale: 'These scores are from {{date}} and may be out of date.',
   loadFailed: 'Couldn’t load today’s scores',
-  unpublished: {
-    title: 'No scores yet',
-    message: 'They appear after the next trading day closes.',
-    refresh: 'Refresh',
-  },
   gaugeUnavailable: 'No data',
   topStocks: 'Top {{count}}',
   rankedCount: 'of {{poolSize}} ranked',

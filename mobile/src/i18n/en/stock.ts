@@ -1,4 +1,7 @@
+import { CHANGE_CAUSE_NAMES } from '@yukgak/domain/changeCauseNames';
 import { PART_NAMES } from '@yukgak/domain/partNames';
+
+import { selectLanguage } from '../selectLanguage';
 
 export const stock = {
   score: 'Score',
@@ -8,14 +11,7 @@ export const stock = {
   topPercent: 'Top {{percent}}%',
   bottomPercent: 'Bottom {{percent}}%',
   usGroups: { popular: 'Popular', quality: 'Key' },
-  parts: {
-    consensus: PART_NAMES.consensus.en,
-    qAccel: PART_NAMES.qAccel.en,
-    valueGap: PART_NAMES.valueGap.en,
-    surprise: PART_NAMES.surprise.en,
-    soundness: PART_NAMES.soundness.en,
-    priceAppeal: PART_NAMES.priceAppeal.en,
-  },
+  parts: selectLanguage(PART_NAMES, 'en'),
   shortParts: {
     consensus: 'Consensus',
     qAccel: 'Growth',
@@ -71,15 +67,7 @@ export const stock = {
     administrativeIssue: 'Administrative issue',
     investmentCaution: 'Investment caution',
   },
-  causes: {
-    peerChange: 'Other stocks moved',
-    poolChange: 'The ranked stocks changed',
-    newReport: 'A new report was filed',
-    earningsAnnouncement: 'Earnings were announced',
-    estimateChange: 'Analysts changed estimates',
-    priceChange: 'The price moved',
-    windowShift: 'The comparison period moved on',
-  },
+  causes: selectLanguage(CHANGE_CAUSE_NAMES, 'en'),
   unscoredReasons: {
     preferredShare: 'Preferred share',
     spac: 'SPAC',

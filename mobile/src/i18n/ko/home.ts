@@ -4,11 +4,6 @@ export const home: typeof english = {
   scoreDate: '{{date}} 종가 기준',
   stale: '{{date}} 기준 점수예요. 최신 정보와 다를 수 있어요.',
   loadFailed: '오늘의 점수를 불러오지 못했어요',
-  unpublished: {
-    title: '아직 점수가 없어요',
-    message: '다음 거래일이 끝나면 볼 수 있어요.',
-    refresh: '새로 고침',
-  },
   gaugeUnavailable: '자료 없음',
   topStocks: '오늘의 상위 {{count}}',
   rankedCount: '{{poolSize}}종목 중',

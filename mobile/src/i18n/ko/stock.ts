@@ -1,6 +1,8 @@
+import { CHANGE_CAUSE_NAMES } from '@yukgak/domain/changeCauseNames';
 import { PART_NAMES } from '@yukgak/domain/partNames';
 
 import type { stock as english } from '../en/stock';
+import { selectLanguage } from '../selectLanguage';
 
 export const stock: typeof english = {
   score: '점수',
@@ -10,14 +12,7 @@ export const stock: typeof english = {
   topPercent: '상위 {{percent}}%',
   bottomPercent: '하위 {{percent}}%',
   usGroups: { popular: '인기', quality: '핵심' },
-  parts: {
-    consensus: PART_NAMES.consensus.ko,
-    qAccel: PART_NAMES.qAccel.ko,
-    valueGap: PART_NAMES.valueGap.ko,
-    surprise: PART_NAMES.surprise.ko,
-    soundness: PART_NAMES.soundness.ko,
-    priceAppeal: PART_NAMES.priceAppeal.ko,
-  },
+  parts: selectLanguage(PART_NAMES, 'ko'),
   shortParts: {
     consensus: '컨센서스',
     qAccel: '가속',
@@ -73,15 +68,7 @@ export const stock: typeof english = {
     administrativeIssue: '관리종목',
     investmentCaution: '투자주의환기',
   },
-  causes: {
-    peerChange: '다른 종목의 변화',
-    poolChange: '선정 종목 교체',
-    newReport: '새 보고서 반영',
-    earningsAnnouncement: '실적 발표 반영',
-    estimateChange: '애널리스트 추정치 변경',
-    priceChange: '주가 변동',
-    windowShift: '비교 기간 이동',
-  },
+  causes: selectLanguage(CHANGE_CAUSE_NAMES, 'ko'),
   unscoredReasons: {
     preferredShare: '우선주',
     spac: '스팩',

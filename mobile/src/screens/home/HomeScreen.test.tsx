@@ -97,7 +97,7 @@ describe('Home', () => {
 
   test('explains that nothing is published yet', async () => {
     await renderApp();
-    expect(screen.getByText('No scores yet')).toBeOnTheScreen();
+    expect(screen.getByText('Nothing here yet')).toBeOnTheScreen();
   });
 
   test.each([

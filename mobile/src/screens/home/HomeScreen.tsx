@@ -3,17 +3,16 @@ import { FlashList } from '@shopify/flash-list';
 import type { FlashListRef, ListRenderItem } from '@shopify/flash-list';
 import type { StockCard } from '@yukgak/domain/documents/home';
 import type { Region } from '@yukgak/domain/markets';
-import Hourglass from 'lucide-react-native/icons/hourglass';
 import { useMemo, useRef, useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { NotPublishedState } from '../../components/NotPublishedState';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { QueryView } from '../../components/QueryView';
 import { TabHeader } from '../../components/TabHeader';
 import { useHomeSnapshot } from '../../store/homeSnapshots';
 import { useProMovers } from '../../store/movers';
-import { EmptyState } from '../../ui/EmptyState';
 import { Screen } from '../../ui/Screen';
 import { useContentPadding } from '../../ui/useContentPadding';
 import { useRefreshControl } from '../../ui/useRefreshControl';
@@ -86,14 +85,7 @@ export function HomeScreen(): ReactElement {
         }
         ListEmptyComponent={
           <QueryView query={query} skeleton={<HomeSkeleton />} errorTitle={t('loadFailed')}>
-            {() => (
-              <EmptyState
-                icon={Hourglass}
-                title={t('unpublished.title')}
-                message={t('unpublished.message')}
-                action={{ label: t('unpublished.refresh'), onPress: query.refetch }}
-              />
-            )}
+            {() => <NotPublishedState onRetry={query.refetch} />}
           </QueryView>
         }
         ListFooterComponent={snapshot ? <HomeFooter /> : null}
