@@ -33,13 +33,17 @@ function computeStorageSize(value: unknown): number {
   );
 }
 
-/** Adds `schemaVersion`. Throws a `PublishError` when Firestore would reject the document. */
-export function createWrite(collectionName: string, id: string, document: object): DocumentWrite {
+export function assertValidDocumentId(collectionName: string, id: string): void {
   if (id === '' || id.includes('/') || Buffer.byteLength(id) > MAXIMUM_ID_BYTES) {
     throw new PublishError(
       `${JSON.stringify(id)} is not a valid document id in ${collectionName}.`,
     );
   }
+}
+
+/** Adds `schemaVersion`. Throws a `PublishError` when Firestore would reject the document. */
+export function createWrite(collectionName: string, id: string, document: object): DocumentWrite {
+  assertValidDocumentId(collectionName, id);
   const path = `${collectionName}/${id}`;
   const data = addSchemaVersion(document);
   const byteCount = DOCUMENT_OVERHEAD_BYTES + computeStorageSize(path) + computeStorageSize(data);

@@ -21,7 +21,8 @@ async function writeFeed(firestore: Firestore, writes: DocumentWrite[]): Promise
   return uniqueWrites.length;
 }
 
-async function readListedStocks(
+/** The rows of the published screener, by code. */
+export async function readListedStocks(
   firestore: Firestore,
   region: Region,
 ): Promise<Map<string, ScreenerRow>> {

@@ -16,7 +16,7 @@ import { CARD_COUNT } from '@yukgak/domain/parts';
 import { sort } from 'd3-array';
 import { omit, pick, round } from 'es-toolkit';
 import { hasCurrentScore, type ScoredDay, type ScoredStock } from '../scoring/scoredDay';
-import { createWrite, type DocumentWrite } from './documentWrites';
+import { assertValidDocumentId, createWrite, type DocumentWrite } from './documentWrites';
 import { getHistoryStartDate } from './scoreHistories';
 
 const SCREENER_RATIO_DECIMALS = 4;
@@ -100,4 +100,14 @@ export function buildStockWrites(
       createWrite('stockHistories', code, stockHistory),
     ];
   });
+}
+
+/**
+ * Throws a `PublishError` when Firestore would reject a read model of `day`. The screener is the one
+ * that grows with the market, and it repeats every unbounded field of the stock documents.
+ */
+export function assertReadModelsFit(day: ScoredDay): void {
+  for (const { code } of day.stocks) assertValidDocumentId('stocks', code);
+  buildScreenerWrite(day);
+  buildHomeWrite(day);
 }

@@ -9,8 +9,9 @@ import {
   writeDocuments,
   type DocumentWrite,
 } from './documentWrites';
+import { keepUnlistedStocks } from './keepUnlistedStocks';
 import { createDayArchive, type DayState } from './publishedDays';
-import { buildHomeWrite, buildScreenerWrite } from './readModelDocuments';
+import { assertReadModelsFit } from './readModelDocuments';
 import { buildRecordWrites, buildRevisionWrites } from './recordDocuments';
 import { listRecentSplits } from './scoreHistories';
 import { validateDay } from './validateDay';
@@ -60,9 +61,7 @@ async function writeDay(
 ): Promise<void> {
   const { day } = state;
   const writes = [...buildRecordWrites(day), ...(isLastOfPastWeek ? buildRevisionWrites(day) : [])];
-  // These two grow with the market. Building them now refuses the day before any of it is written.
-  buildScreenerWrite(day);
-  buildHomeWrite(day);
+  assertReadModelsFit(day);
 
   const archive = createDayArchive(firestore, day.region);
   await archive.freezeState(state);
@@ -102,7 +101,7 @@ export async function writeRecords(
     const isRepublished = republishDates.includes(date);
     const interruptedState = isRepublished ? null : await archive.readState(date);
     const state = interruptedState ?? {
-      day: scoreDay(history, date, previousDay, { isBackfilled }),
+      day: keepUnlistedStocks(scoreDay(history, date, previousDay, { isBackfilled }), previousDay),
       splits: listRecentSplits(history, date),
     };
     if (!interruptedState) validateDay(state.day, previousDay, minimumPoolSize);

@@ -2,7 +2,12 @@ import { promisify } from 'node:util';
 import { constants, gunzip, gzip } from 'node:zlib';
 import { addSchemaVersion } from '@yukgak/domain/documents/stored';
 import { range } from 'es-toolkit';
-import type { DocumentReference, Firestore, Transaction } from 'firebase-admin/firestore';
+import type {
+  DocumentReference,
+  DocumentSnapshot,
+  Firestore,
+  Transaction,
+} from 'firebase-admin/firestore';
 
 /** JSON values of any shape, too large for one document. Only the server reads them. */
 export interface CompressedStore<TValue> {
@@ -17,41 +22,50 @@ export interface CompressedStore<TValue> {
 
 /** Below the 1 MiB limit of a document. */
 const CHUNK_BYTES = 1_000_000;
-/** After compression; below the 10 MiB limit of a commit. */
-export const MAXIMUM_VALUE_BYTES = 9 * CHUNK_BYTES;
+/** After compression. The JSON of a larger value would not fit in a function's memory. */
+export const MAXIMUM_VALUE_BYTES = 20 * CHUNK_BYTES;
 
 const compress = promisify(gzip);
 const decompress = promisify(gunzip);
 
-/** The first chunk is the document itself, so a small value costs one read. */
-function getChunkReference(head: DocumentReference, chunkIndex: number): DocumentReference {
-  return chunkIndex === 0 ? head : head.collection('chunks').doc(String(chunkIndex));
+/** Holds the first chunk itself, so that a small value costs one read. */
+interface HeadDocument {
+  bytes: Buffer;
+  otherChunkIds: string[];
+}
+
+function listOtherChunks(head: DocumentSnapshot | undefined): DocumentReference[] {
+  if (!head?.exists) return [];
+  const chunkIds: string[] = head.get('otherChunkIds');
+  return chunkIds.map((chunkId) => head.ref.collection('chunks').doc(chunkId));
 }
 
 async function readChunks(transaction: Transaction, head: DocumentReference): Promise<Buffer[]> {
   const headSnapshot = await transaction.get(head);
   if (!headSnapshot.exists) return [];
-  const references = range(1, headSnapshot.get('chunkCount')).map((chunkIndex) =>
-    getChunkReference(head, chunkIndex),
-  );
+  const references = listOtherChunks(headSnapshot);
   const otherSnapshots = references.length > 0 ? await transaction.getAll(...references) : [];
   return [headSnapshot, ...otherSnapshots].map((snapshot) => snapshot.get('bytes'));
 }
 
-function replaceChunks(head: DocumentReference, bytes: Buffer): Promise<void> {
-  const chunkCount = Math.ceil(bytes.length / CHUNK_BYTES);
+/** The chunks get new ids, so readers see none of them until the head names them. */
+async function addChunks(head: DocumentReference, bytes: Buffer): Promise<HeadDocument> {
+  const references = await Promise.all(
+    range(CHUNK_BYTES, bytes.length, CHUNK_BYTES).map((offset) =>
+      head
+        .collection('chunks')
+        .add(addSchemaVersion({ bytes: bytes.subarray(offset, offset + CHUNK_BYTES) })),
+    ),
+  );
+  return { bytes: bytes.subarray(0, CHUNK_BYTES), otherChunkIds: references.map(({ id }) => id) };
+}
+
+function replaceHead(head: DocumentReference, document: HeadDocument | null): Promise<void> {
   return head.firestore.runTransaction(async (transaction) => {
-    const [storedHead] = await transaction.getAll(head, { fieldMask: ['chunkCount'] });
-    for (const chunkIndex of range(chunkCount)) {
-      const chunk = bytes.subarray(chunkIndex * CHUNK_BYTES, (chunkIndex + 1) * CHUNK_BYTES);
-      transaction.set(
-        getChunkReference(head, chunkIndex),
-        addSchemaVersion({ chunkCount, bytes: chunk }),
-      );
-    }
-    for (const chunkIndex of range(chunkCount, storedHead?.get('chunkCount') ?? 0)) {
-      transaction.delete(getChunkReference(head, chunkIndex));
-    }
+    const [storedHead] = await transaction.getAll(head, { fieldMask: ['otherChunkIds'] });
+    for (const reference of listOtherChunks(storedHead)) transaction.delete(reference);
+    if (document) transaction.set(head, addSchemaVersion(document));
+    else transaction.delete(head);
   });
 }
 
@@ -76,9 +90,10 @@ export function createCompressedStore<TValue>(
           `${collectionName}/${id} is ${bytes.length} bytes compressed; the limit is ${MAXIMUM_VALUE_BYTES}.`,
         );
       }
-      await replaceChunks(collection.doc(id), bytes);
+      const head = collection.doc(id);
+      await replaceHead(head, await addChunks(head, bytes));
     },
-    delete: (id) => replaceChunks(collection.doc(id), Buffer.alloc(0)),
+    delete: (id) => replaceHead(collection.doc(id), null),
     async listIds() {
       const snapshot = await collection.select().get();
       return snapshot.docs.map(({ id }) => id);

@@ -1,4 +1,5 @@
 import { isIsoDate, type IsoDate } from '@yukgak/domain/dates';
+import { decodeHTMLStrict } from 'entities';
 import { memoize } from 'es-toolkit';
 
 /** Receives a trimmed cell. Throws an error whose message states what was expected. */
@@ -22,21 +23,26 @@ export function createChoiceParser<const TChoice extends string>(
   choices: TChoice[],
 ): CellParser<TChoice> {
   return (cell) => {
-    const choice = choices.find((candidate) => candidate === cell);
+    const choice = choices.find((candidate) => candidate.toLowerCase() === cell.toLowerCase());
     if (choice === undefined) throw new Error(`expected one of ${choices.join(', ')}`);
     return choice;
   };
 }
 
+/** Plain text on one line, with HTML entities decoded once. */
 export function parseText(cell: string): string {
-  if (cell === '') throw new Error('expected text');
-  return cell.normalize();
+  const text = decodeHTMLStrict(cell)
+    .normalize()
+    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .trim();
+  if (text === '') throw new Error('expected text');
+  return text;
 }
 
 export function parseNumber(cell: string): number {
   const value = Number(cell);
   if (!/^[-+]?(?:\d+(?:\.\d*)?|\.\d+)(?:e[-+]?\d+)?$/i.test(cell) || !Number.isFinite(value)) {
-    throw new Error('expected a number with a decimal point and no thousands separator');
+    throw new Error('expected a number such as 1234.5');
   }
   return value;
 }
@@ -44,6 +50,13 @@ export function parseNumber(cell: string): number {
 export function parsePositiveNumber(cell: string): number {
   const value = parseNumber(cell);
   if (value <= 0) throw new Error('expected a number above 0');
+  return value;
+}
+
+/** Korean prices are whole won, so a fraction reveals a thousands separator such as `10.850`. */
+export function parseKoreanPrice(cell: string): number {
+  const value = parsePositiveNumber(cell);
+  if (!Number.isInteger(value)) throw new Error('expected whole KRW with no thousands separator');
   return value;
 }
 
@@ -79,10 +92,10 @@ export const parseEstimatePeriod = createPatternParser(
   'a quarter such as 2026Q3 or a fiscal year such as FY2026-12',
 );
 
-/** Converts `YYYY-MM-DD HH:mm` in Korean time to ISO 8601 in UTC. */
+/** Converts `YYYY-MM-DD HH:mm` in Korean time to ISO 8601 in UTC. Seconds and a `T` are allowed. */
 export function parseKoreanTime(cell: string): string {
-  if (!/^.{10} (?:[01]\d|2[0-3]):[0-5]\d$/.test(cell) || !isIsoDate(cell.slice(0, 10))) {
-    throw new Error('expected a time as YYYY-MM-DD HH:mm');
-  }
-  return new Date(`${cell.replace(' ', 'T')}+09:00`).toISOString();
+  const [, date = '', hour = '', minutes = ''] =
+    /^(.{10})[ T]([01]?\d|2[0-3])((?::[0-5]\d){1,2})$/.exec(cell) ?? [];
+  if (!isIsoDate(date)) throw new Error('expected a time as YYYY-MM-DD HH:mm');
+  return new Date(`${date}T${hour.padStart(2, '0')}${minutes}+09:00`).toISOString();
 }

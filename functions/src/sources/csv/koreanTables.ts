@@ -4,6 +4,7 @@ import {
   parseDate,
   parseEstimatePeriod,
   parseKoreanCode,
+  parseKoreanPrice,
   parseKoreanTime,
   parseMonth,
   parseNonNegativeNumber,
@@ -39,8 +40,8 @@ export const KOREAN_PRICES = defineCsvTable({
   columns: {
     date: parseDate,
     code: parseKoreanCode,
-    close: allowEmpty(parsePositiveNumber),
-    base_price: parsePositiveNumber,
+    close: allowEmpty(parseKoreanPrice),
+    base_price: parseKoreanPrice,
     volume: parseNonNegativeNumber,
     trading_value: parseNonNegativeNumber,
     listed_shares: allowEmpty(parsePositiveNumber),
@@ -167,7 +168,7 @@ export const KOREAN_NEWS = defineCsvTable({
     code: parseKoreanCode,
     source: parseText,
     headline: parseText,
-    url: parseText,
+    url: String,
   },
   keyColumns: [],
 });

@@ -18,7 +18,7 @@ export type CsvRow<TTable extends CsvTable> = {
   [TName in keyof TTable['columns']]: ReturnType<TTable['columns'][TName]>;
 };
 
-const QUOTED_CELL_MAXIMUM_LENGTH = 40;
+const QUOTED_TEXT_MAXIMUM_LENGTH = 80;
 
 export function defineCsvTable<TColumns extends Columns>(
   table: CsvTable<TColumns> & { keyColumns: NoInfer<keyof TColumns>[] },
@@ -30,9 +30,15 @@ function getErrorMessage(error: unknown): string {
   return error instanceof Error ? error.message : String(error);
 }
 
+function quoteText(text: string): string {
+  return JSON.stringify(text.slice(0, QUOTED_TEXT_MAXIMUM_LENGTH));
+}
+
 function findColumnIndex(header: string[], columnName: string): number {
   const index = header.indexOf(columnName);
-  if (index === -1) throw new Error(`missing column "${columnName}"`);
+  if (index === -1) {
+    throw new Error(`missing column "${columnName}" in the header ${quoteText(header.join(','))}`);
+  }
   if (header.lastIndexOf(columnName) !== index) throw new Error(`duplicate column "${columnName}"`);
   return index;
 }
@@ -41,7 +47,7 @@ function createRowParser<TTable extends CsvTable>(
   table: TTable,
   headerCells: string[],
 ): (cells: string[]) => CsvRow<TTable> {
-  const header = headerCells.map((cell) => cell.trim().toLowerCase());
+  const header = headerCells.map((cell) => cell.trim().toLowerCase().replaceAll(' ', '_'));
   const columns = Object.entries(table.columns).map(([name, parseCell]) => ({
     name,
     parseCell,
@@ -59,8 +65,9 @@ function createRowParser<TTable extends CsvTable>(
       try {
         row[name] = parseCell(cell);
       } catch (error) {
-        const quotedCell = JSON.stringify(cell.slice(0, QUOTED_CELL_MAXIMUM_LENGTH));
-        throw new Error(`column "${name}": ${getErrorMessage(error)}, found ${quotedCell}`);
+        throw new Error(`column "${name}": ${getErrorMessage(error)}, found ${quoteText(cell)}`, {
+          cause: error,
+        });
       }
     }
     if (table.keyColumns.length > 0) {

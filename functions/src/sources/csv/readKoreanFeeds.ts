@@ -1,7 +1,6 @@
 import type { NewsItem } from '@yukgak/domain/documents/feeds';
 import { MARKET_FLOW_CODE, type InvestorFlow } from '@yukgak/domain/documents/market';
 import { index } from 'd3-array';
-import { decodeHTMLStrict } from 'entities';
 import { buildDartViewerUrl } from '../../filings/dartViewerUrl';
 import type { MarketHistory } from '../marketHistory';
 import type { SourceFiling } from '../marketSource';
@@ -24,7 +23,7 @@ export function readKoreanFilings(directory: string): SourceFiling[] {
         : {
             receiptNo,
             code,
-            title: decodeHTMLStrict(title),
+            title,
             date,
             url: buildDartViewerUrl(receiptNo),
             secForm: null,
@@ -35,8 +34,8 @@ export function readKoreanFilings(directory: string): SourceFiling[] {
 export function readKoreanNews(directory: string): NewsItem[] {
   return readCsvTable(directory, KOREAN_NEWS).map((row) => ({
     code: row.code,
-    headline: decodeHTMLStrict(row.headline),
-    source: decodeHTMLStrict(row.source),
+    headline: row.headline,
+    source: row.source,
     publishedAt: row.published_at,
     url: row.url,
   }));

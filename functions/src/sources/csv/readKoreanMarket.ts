@@ -1,5 +1,4 @@
 import { group, max } from 'd3-array';
-import { decodeHTMLStrict } from 'entities';
 import { buildKoreanSecurities } from '../listing/koreanSecurities';
 import type { DailyPrice, MarketHistory, MarketIndicators, Security } from '../marketHistory';
 import { createTargetPrices, sortByDate } from './datedSeries';
@@ -27,8 +26,8 @@ function readSecurities(directory: string): Security[] {
   return buildKoreanSecurities(
     readCsvTable(directory, KOREAN_LISTING).map((row) => ({
       code: row.code,
-      nameKo: decodeHTMLStrict(row.name),
-      registeredEnglishName: row.name_english && decodeHTMLStrict(row.name_english),
+      nameKo: row.name,
+      registeredEnglishName: row.name_english,
       market: row.market === 'KOSPI' ? 'KOSPI' : 'KOSDAQ',
       section: row.section,
       industryGroup: row.industry_portal,

@@ -1,6 +1,5 @@
 import { addDays, type IsoDate } from '@yukgak/domain/dates';
 import { greatest, group, max } from 'd3-array';
-import { decodeHTMLStrict } from 'entities';
 import { uniqBy } from 'es-toolkit';
 import { cleanCompanyName } from '../listing/companyNames';
 import type {
@@ -33,12 +32,12 @@ function groupByTicker<TRow extends { ticker: string }>(rows: TRow[]): Map<strin
 
 function createSecurity(row: CsvRow<typeof US_LISTING>): Security {
   // The listing is already in display case, so each of its capitalized words is deliberate.
-  const listedName = decodeHTMLStrict(row.name).replace(/ \(Class \w\)$/, '');
+  const listedName = row.name.replace(/ \(Class \w\)$/, '');
   const name = cleanCompanyName(listedName, listedName);
   return {
     code: row.ticker,
     name,
-    nameKo: row.name_korean ? decodeHTMLStrict(row.name_korean) : name,
+    nameKo: row.name_korean ?? name,
     market: 'US',
     ...classifyGicsIndustry(row.sector ?? '', row.sub_industry ?? ''),
     kind: 'commonShare',

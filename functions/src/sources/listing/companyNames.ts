@@ -4,6 +4,9 @@ const LEGAL_SUFFIX =
 const ATTACHED_LEGAL_SUFFIX =
   /(?<=[\w.]\w)(?:Co|Company|Corp|Corporation|Inc|Incorporated|Limited|Ltd)$|(?<=[a-z]{3})(?:CO|INC|corporation)$/;
 
+/** As in `HD-Hyundai Marine Engine`. A two-part brand such as `KL-Net` keeps its hyphen. */
+const GROUP_PREFIX_HYPHEN = /(?<=^[A-Z]{2})-(?=\w+ \w+ \w)/;
+
 const ACRONYM_MAXIMUM_LENGTH = 3;
 const LONG_ACRONYMS = new Set('KEPCO POSCO REIT SPAC KOSDAQ NICE AMD NVIDIA'.split(' '));
 const SHORT_WORDS = new Set(
@@ -38,8 +41,7 @@ function recaseCapitalizedWord(word: string, koreanName: string): string {
  * `Samsung Electronics`. Acronyms and deliberate mixed case (`SK hynix`) are kept.
  */
 export function cleanCompanyName(registeredName: string, koreanName = ''): string {
-  return removeLegalSuffixes(registeredName.trim().replace(/\s+/g, ' ')).replace(
-    /\b[A-Z]{2,}\b/g,
-    (word) => recaseCapitalizedWord(word, koreanName),
-  );
+  return removeLegalSuffixes(registeredName.trim().replace(/\s+/g, ' '))
+    .replace(GROUP_PREFIX_HYPHEN, ' ')
+    .replace(/\b[A-Z]{2,}\b/g, (word) => recaseCapitalizedWord(word, koreanName));
 }
