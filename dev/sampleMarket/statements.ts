@@ -61,11 +61,11 @@ export function createIncomeStatement(company: Company, version: QuarterVersion)
   // Korean banks report no revenue, and US banks no operating profit.
   const isUs = market === 'US';
   return {
-    ...createReport(company, version),
     revenue: isFinancial && !isUs ? null : convertToReportedAmount(company, version.revenue),
     operatingProfit: isFinancial && isUs ? null : profit,
     preTaxIncome: isFinancial && isUs ? profit : null,
     netIncome: convertToReportedAmount(company, version.netIncome),
+    ...createReport(company, version),
   };
 }
 
@@ -74,12 +74,12 @@ export function createBalanceSheet(company: Company, version: QuarterVersion): B
   const totalEquity = convertToReportedAmount(company, version.totalEquity);
   const currentAssets = company.security.isFinancial ? null : Math.round(0.42 * totalAssets);
   return {
-    ...createReport(company, version),
     totalAssets,
     totalLiabilities: totalAssets - totalEquity,
     totalEquity,
     currentAssets,
     currentLiabilities: currentAssets && Math.round(currentAssets / version.currentRatio),
+    ...createReport(company, version),
   };
 }
 

@@ -1,0 +1,29 @@
+import { publishInvestorFlows } from '../../publish/publishFeeds';
+import type { Run } from '../run';
+import { syncStockFeed } from './syncStockFeed';
+
+/** The longest period that the app shows. */
+const FULL_DAY_COUNT = 20;
+/** The portal revises its figures for a few days. */
+const RECENT_DAY_COUNT = 5;
+
+export async function syncMarketFlows({ firestore, providers, lease }: Run): Promise<void> {
+  const { liveDate, marketFlowDate } = lease.checkpoint;
+  if (!liveDate || liveDate === marketFlowDate) return;
+  const flows = await providers.portal.fetchMarketFlows(liveDate, FULL_DAY_COUNT);
+  await publishInvestorFlows(firestore, flows);
+  // The newest day is sometimes missing in the morning; a later invocation then asks again.
+  if (flows.at(-1)?.date === liveDate) await lease.saveCheckpoint({ marketFlowDate: liveDate });
+}
+
+export function syncStockFlows(run: Run): Promise<void> {
+  return syncStockFeed(run, {
+    name: 'stockFlows',
+    async fetchItems({ code }, { date, isFullSync }) {
+      const dayCount = isFullSync ? FULL_DAY_COUNT : RECENT_DAY_COUNT;
+      const flows = await run.providers.portal.fetchStockFlows(code, dayCount);
+      return flows.filter((flow) => flow.date <= date);
+    },
+    publishItems: (flows) => publishInvestorFlows(run.firestore, flows),
+  });
+}

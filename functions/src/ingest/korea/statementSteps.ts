@@ -1,0 +1,139 @@
+import { addDays, type IsoDate } from '@yukgak/domain/dates';
+import { FILING_TYPES } from '@yukgak/domain/documents/feeds';
+import { range } from 'd3-array';
+import { groupBy, once } from 'es-toolkit';
+import { classifyFilingTitle } from '../../filings/classifyFilingTitle';
+import type { Security } from '../../sources/marketHistory';
+import type { FinancialReport, ReportPeriod } from '../../sources/openDart/financialReport';
+import type { KoreanFiling } from '../../sources/providers';
+import { ensureInput, type Inputs } from '../inputs/inputStore';
+import { selectChangedFigures } from '../inputs/perShareFigures';
+import type { FactLookup, FactsByCode, StoredFacts } from '../inputs/stockFacts';
+import type { DayRun, Run } from '../run';
+import { FALLBACK_DAY_COUNT, fetchPerStock, runStockStep, type StepResult } from '../stockStep';
+import { KOREAN_MARKETS } from './exchangeSteps';
+
+const REPORT_BATCH_SIZE = 50;
+/** Twelve quarters, the delay until the newest is filed, and the quarter that a fourth one needs. */
+const REPORT_HISTORY_DAY_COUNT = 1_220;
+const MIN_FILING_DELAY_DAY_COUNT = 30;
+
+type ResultFiling = Inputs['resultFilings'][number];
+
+export async function fetchKoreanFilings(
+  { providers }: Run,
+  dateRange: { startDate: IsoDate; endDate: IsoDate },
+): Promise<KoreanFiling[]> {
+  const filings = await Promise.all(
+    KOREAN_MARKETS.map((market) => providers.filings.fetchFilings(market, dateRange)),
+  );
+  return filings.flat();
+}
+
+/** Without them no step knows which companies have new results, so a failure stops the run. */
+export function ensureResultFilings(day: DayRun, previousDate: IsoDate): Promise<ResultFiling[]> {
+  return ensureInput(day, 'resultFilings', async () => {
+    const startDate = addDays(previousDate, 1);
+    return (await fetchKoreanFilings(day, { startDate, endDate: day.date }))
+      .filter(
+        ({ title, reportPeriods }) =>
+          reportPeriods.length > 0 || classifyFilingTitle(title).type === FILING_TYPES.earnings,
+      )
+      .map(({ code, corpCode, receiptNo, reportPeriods }) => ({
+        code,
+        corpCode,
+        receiptNo,
+        reportPeriods,
+      }));
+  });
+}
+
+function listHistoryPeriods(date: IsoDate): ReportPeriod[] {
+  const getYear = (dayCount: number): number => Number(addDays(date, -dayCount).slice(0, 4));
+  return range(getYear(REPORT_HISTORY_DAY_COUNT), getYear(MIN_FILING_DELAY_DAY_COUNT) + 1).flatMap(
+    (year) => ([1, 2, 3, 4] as const).map((fiscalQuarter) => ({ year, fiscalQuarter })),
+  );
+}
+
+/** The statements lag the filing list at times, so a filing is followed up for some days. */
+export async function collectReports(day: DayRun, companies: Security[]): Promise<StepResult> {
+  const { providers, inputs, date } = day;
+  const recentInputs = await inputs.readRange('resultFilings', {
+    startDate: addDays(date, -FALLBACK_DAY_COUNT),
+    endDate: date,
+  });
+  const filingsByCode = groupBy(
+    recentInputs.flatMap(({ value }) => value),
+    ({ code }) => code,
+  );
+  const fetchCorpCodes = once(providers.filings.fetchCorpCodes);
+
+  function listDuePeriods(code: string, stored: StoredFacts): ReportPeriod[] {
+    if (stored.answeredDate === null) return listHistoryPeriods(date);
+    return (filingsByCode[code] ?? [])
+      .filter(({ receiptNo }) => !stored.reports.some((report) => report.receiptNo === receiptNo))
+      .flatMap(({ reportPeriods }) => reportPeriods);
+  }
+
+  async function fetchPeriods(stocks: Security[], getStored: FactLookup): Promise<FactsByCode> {
+    const reportsByCode: Record<string, { reports: FinancialReport[] }> = {};
+    const requests: { stock: Security; corpCode: string; period: ReportPeriod }[] = [];
+    for (const stock of stocks) {
+      const { code } = stock;
+      const corpCode = filingsByCode[code]?.[0]?.corpCode ?? (await fetchCorpCodes())[code];
+      if (!corpCode) continue;
+      reportsByCode[code] = { reports: [] };
+      const periods = listDuePeriods(code, getStored(code));
+      requests.push(...periods.map((period) => ({ stock, corpCode, period })));
+    }
+
+    const groups = groupBy(requests, ({ period }) => `${period.year}/${period.fiscalQuarter}`);
+    for (const [first, ...others] of Object.values(groups)) {
+      if (!first) continue;
+      const stocksByCorpCode = new Map(
+        [first, ...others].map((item) => [item.corpCode, item.stock]),
+      );
+      const reports = await providers.filings.fetchReports(
+        [...stocksByCorpCode.keys()],
+        first.period,
+      );
+      for (const report of reports) {
+        const stock = stocksByCorpCode.get(report.corpCode);
+        if (!stock || isStored(report, getStored(stock.code))) continue;
+        const lacksRevenue = !stock.isFinancial && report.yearToDate.revenue === null;
+        reportsByCode[stock.code]?.reports.push(
+          lacksRevenue ? await providers.filings.fetchMissingAmounts(report) : report,
+        );
+      }
+    }
+    return reportsByCode;
+  }
+
+  return runStockStep(day, {
+    name: 'statements',
+    stocks: companies,
+    batchSize: REPORT_BATCH_SIZE,
+    isDue: ({ code }, stored) => listDuePeriods(code, stored).length > 0,
+    fetchFacts: fetchPeriods,
+  });
+}
+
+function isStored({ receiptNo }: FinancialReport, { reports }: StoredFacts): boolean {
+  return reports.some((report) => report.receiptNo === receiptNo);
+}
+
+export function collectPerShareFigures(
+  day: DayRun,
+  companies: Security[],
+  isRefreshDue: (code: string) => boolean,
+): Promise<StepResult> {
+  return runStockStep(day, {
+    name: 'perShareFigures',
+    stocks: companies,
+    isDue: ({ code }) => isRefreshDue(code),
+    fetchFacts: fetchPerStock(async ({ code }, stored) => {
+      const figures = await day.providers.portal.fetchPerShareFigures(code, day.date);
+      return { perShareFigures: selectChangedFigures(figures, stored.perShareFigures) };
+    }),
+  });
+}

@@ -1,0 +1,102 @@
+import { addDays } from '@yukgak/domain/dates';
+import { chunk, partition } from 'es-toolkit';
+import { fetchEach } from './fetchEach';
+import {
+  loadStockFacts,
+  type FactLookup,
+  type FactsByCode,
+  type StockFacts,
+  type StockInputName,
+  type StoredFacts,
+} from './inputs/stockFacts';
+import { assertBeforeDeadline, type DayRun } from './run';
+
+/** How old an answer may be to stand in for a request that failed. */
+export const FALLBACK_DAY_COUNT = 10;
+
+/** Fetches one kind of fact for the stocks that need it. */
+export interface StockStep<TStock> {
+  name: StockInputName;
+  stocks: TStock[];
+  /** True when the source has only current values, which must not be stored for a missed day. */
+  isCurrentOnly?: boolean;
+  batchSize?: number;
+  /** A stock that has no stored answer, or whose last request failed, is due in any case. */
+  isDue(stock: TStock, stored: StoredFacts): boolean;
+  /** A stock that is absent from the result stays pending. */
+  fetchFacts(stocks: TStock[], getStored: FactLookup): Promise<FactsByCode>;
+  /** False discards the day's answers, as if their requests had failed. */
+  isPlausible?(facts: FactsByCode, getStored: FactLookup): boolean;
+}
+
+export interface StepResult {
+  name: StockInputName;
+  stockCount: number;
+  pendingCount: number;
+  /** Pending stocks without an answer in the last `FALLBACK_DAY_COUNT` days. */
+  staleCount: number;
+}
+
+/** Adapts a request for one stock to `StockStep.fetchFacts`. Null leaves the stock pending. */
+export function fetchPerStock<TStock extends { code: string }>(
+  fetchStock: (stock: TStock, stored: StoredFacts) => Promise<Partial<StockFacts> | null>,
+): StockStep<TStock>['fetchFacts'] {
+  return async (stocks, getStored) => {
+    const factsByCode: FactsByCode = {};
+    for (const stock of stocks) {
+      const facts = await fetchStock(stock, getStored(stock.code));
+      if (facts) factsByCode[stock.code] = facts;
+    }
+    return factsByCode;
+  };
+}
+
+/** Each call asks only for what the day's stored input still lacks, and stores what it got. */
+export async function runStockStep<TStock extends { code: string }>(
+  day: DayRun,
+  step: StockStep<TStock>,
+): Promise<StepResult> {
+  const { inputs, logger, region, date } = day;
+  const { name, stocks } = step;
+  const [getStored, progress] = await Promise.all([
+    loadStockFacts(inputs, [name], { startDate: date, endDate: addDays(date, -1) }),
+    inputs.read(name, date),
+  ]);
+  const dueStocks = stocks.filter((stock) => {
+    const stored = getStored(stock.code);
+    return stored.answeredDate === null || stored.isPending || step.isDue(stock, stored);
+  });
+
+  const canFetch = day.isCurrent || !step.isCurrentOnly;
+  // Stocks that failed yesterday go last, so that a few bad ones cannot pass for an outage.
+  const [retriedStocks, otherStocks] = partition(
+    dueStocks.filter(({ code }) => canFetch && !progress?.facts[code]),
+    ({ code }) => getStored(code).isPending,
+  );
+  const batches = chunk([...otherStocks, ...retriedStocks], step.batchSize ?? 1);
+  const { results, errors } = await fetchEach(day, batches, (batch) =>
+    step.fetchFacts(batch, getStored),
+  );
+
+  const answers: FactsByCode = Object.assign({}, progress?.facts, ...results);
+  const isPlausible = step.isPlausible?.(answers, getStored) ?? true;
+  const facts = isPlausible ? answers : {};
+  const pendingCodes = dueStocks.map(({ code }) => code).filter((code) => !facts[code]);
+  if (batches.length > 0 || (!progress && pendingCodes.length > 0)) {
+    await inputs.write(name, date, { facts, pendingCodes });
+  }
+
+  const oldestFallbackDate = addDays(date, -FALLBACK_DAY_COUNT);
+  const result = {
+    name,
+    stockCount: stocks.length,
+    pendingCount: pendingCodes.length,
+    staleCount: pendingCodes.filter(
+      (code) => (getStored(code).answeredDate ?? '') < oldestFallbackDate,
+    ).length,
+  };
+  const cause = isPlausible ? errors[0]?.message : 'implausible answers';
+  logger[cause ? 'warn' : 'info']('Step ran', { region, date, ...result, ...(cause && { cause }) });
+  assertBeforeDeadline(day);
+  return result;
+}
