@@ -9,8 +9,8 @@ test('4. Discover width, free: a drag to 50–60 stops at 20 points wide, with a
   await expect(getStockRows(page).first()).toBeVisible();
   const requestCount = network.firestoreRequests.length;
 
-  await dragScoreThumb(page, 60, 50);
-  await dragScoreThumb(page, 100, 60);
+  await dragScoreThumb(page, 'minimum', 50);
+  await dragScoreThumb(page, 'maximum', 60);
 
   await expect(page.getByText('50 – 70')).toBeVisible();
   const toast = page.getByRole('alert').filter({ hasText: 'at least 20 points wide' });

@@ -17,8 +17,8 @@ test('5. Discover width, PRO: 70–75 lists exactly the stocks with totals 70–
   await signIn(page, text, await backend.createUser('pro'));
   await page.getByRole('tab', { name: 'Discover' }).click();
 
-  await dragScoreThumb(page, 60, 70);
-  await dragScoreThumb(page, 100, 75);
+  await dragScoreThumb(page, 'minimum', 70);
+  await dragScoreThumb(page, 'maximum', 75);
 
   await expect(page.getByText('70 – 75')).toBeVisible();
   await expect(getStockRows(page)).toHaveCount(expectedStocks.length);

@@ -1,10 +1,6 @@
-import type { Locator, Page } from '@playwright/test';
+import { getButtonByPrefix } from '../../support/buttonPrefix';
 import { expect, FAILED_REQUEST_ERROR } from '../../support/fixtures';
 import { test } from '../../support/sceneFixtures';
-
-function getSection(page: Page, title: string): Locator {
-  return page.getByRole('button', { name: new RegExp(`^${title}`) });
-}
 
 test('Market and Revisions', async ({
   page,
@@ -27,7 +23,7 @@ test('Market and Revisions', async ({
   await captureScene('market');
 
   for (const [sceneName, title] of Object.entries(sectionTitles)) {
-    await getSection(page, title).click();
+    await getButtonByPrefix(page, title).click();
     await expect(page.getByRole('progressbar')).toHaveCount(0);
     await captureScene(`${sceneName}-summary`);
     await page.getByRole('button', { name: market.openFull }).click();
@@ -35,7 +31,7 @@ test('Market and Revisions', async ({
     await backButton.click();
   }
 
-  await getSection(page, revisions.title).click();
+  await getButtonByPrefix(page, revisions.title).click();
   await expect(page.getByTestId('revision-up').first()).toBeVisible();
   await captureScene('revisions');
 

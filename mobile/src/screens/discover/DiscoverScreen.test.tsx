@@ -197,7 +197,7 @@ describe('screens', () => {
     await dragThumb('minimum', 76);
     await pressButton('Screens');
     await saveScreen('Top two');
-    await persistor.flush();
+    await act(() => persistor.flush());
     screen.unmount();
 
     await renderDiscover({ storage });

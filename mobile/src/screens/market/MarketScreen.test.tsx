@@ -146,7 +146,7 @@ describe('the Market tab', () => {
 
   it('shows the saved figures after an offline relaunch', async () => {
     const { storage, persistor } = await renderScreen('Market', { documents });
-    await persistor.flush();
+    await act(() => persistor.flush());
     screen.unmount();
 
     await renderScreen('Market', {

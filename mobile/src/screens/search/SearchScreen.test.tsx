@@ -106,7 +106,7 @@ it('returns to Compare with the pick added', async () => {
 
 it('works offline after a relaunch', async () => {
   const { storage, persistor } = await renderScreen('Search', { documents });
-  await persistor.flush();
+  await act(() => persistor.flush());
   screen.unmount();
 
   await renderScreen('Search', {
