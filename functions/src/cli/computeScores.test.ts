@@ -30,6 +30,6 @@ it('fails with one line and no output for an invalid file', () => {
 
 it('names the covered dates when the date has no prices', () => {
   expect(runComputeScores('2026-11-29').stderr).toContain(
-    'no KR prices for 2026-11-29; they cover 2026-08-03 to 2026-11-30',
+    'no complete KR prices for 2026-11-29; they cover 2026-08-03 to 2026-11-30',
   );
 });

@@ -19,7 +19,7 @@ async function computeScores({ data, date, region }: ComputeScoresOptions): Prom
   const dates = await source.listTradingDates(region);
   if (!dates.includes(date)) {
     const coverage = dates.length > 0 ? `; they cover ${dates[0]} to ${dates.at(-1)}` : '';
-    throw new Error(`${data} has no ${region} prices for ${date}${coverage}.`);
+    throw new Error(`${data} has no complete ${region} prices for ${date}${coverage}.`);
   }
   const previousDate = dates[dates.indexOf(date) - 1];
   const history = await source.loadMarketHistory(region, {

@@ -35,6 +35,8 @@ async function runImport(options: ImportHistoryOptions): Promise<void> {
     minimumPoolSize: options.minimumPoolSize,
     onProgress: ({ region, date, completedDayCount, dayCount }) =>
       console.log(`${region} ${date} (${completedDayCount}/${dayCount})`),
+    onIncompleteDate: (date, region) =>
+      console.warn(`${region} ${date} skipped: the prices of many stocks are missing.`),
   });
   await updateAccessWindows(firestore, today);
   console.log(

@@ -116,9 +116,34 @@ it('reports progress for the days that are not published yet', async () => {
 it('writes no read model when a later day is refused', async () => {
   const firestore = createTestFirestore();
   const market = createTestMarket();
-  for (const { prices } of market.securities.slice(0, 5)) prices.pop();
+  for (const { security } of market.securities.slice(0, 5)) security.delistedDate = END_DATE;
   await expect(backfillHistory(firestore, market, LAST_DATES_OPTIONS)).rejects.toThrow(END_DATE);
   expect(await readCollection(firestore, 'stocks')).toEqual([]);
+});
+
+describe('a date on which many prices are missing', () => {
+  function createMarketWithGap(): MarketHistory {
+    const market = createTestMarket();
+    for (const { prices } of market.securities.slice(0, 15)) prices.splice(-2, 1);
+    return market;
+  }
+
+  it('is reported', async () => {
+    const reportedDates: string[] = [];
+    await backfillHistory(createTestFirestore(), createMarketWithGap(), {
+      ...LAST_DATES_OPTIONS,
+      onIncompleteDate: (date) => reportedDates.push(date),
+    });
+    expect(reportedDates).toEqual(['2026-11-27']);
+  });
+
+  it('is passed over by the next delta', async () => {
+    const firestore = await backfillLastDates(createMarketWithGap());
+    expect(await readDocument(firestore, `stocks/${FIRST_CODE}`)).toMatchObject({
+      date: END_DATE,
+      change: { previousDate: '2026-11-26' },
+    });
+  });
 });
 
 describe('a close of 54,400, then 27,700 with a change of +5,900', () => {

@@ -8,6 +8,8 @@ import { writeRecords, type RecordOptions } from './writeRecords';
 
 export interface BackfillOptions extends Partial<Omit<RecordOptions, 'isBackfilled'>> {
   range: DateRange;
+  /** Called for a date that gets no records, because the prices of many stocks are missing. */
+  onIncompleteDate?: (date: IsoDate) => void;
 }
 
 /**
@@ -17,11 +19,13 @@ export interface BackfillOptions extends Partial<Omit<RecordOptions, 'isBackfill
 export async function backfillHistory(
   firestore: Firestore,
   history: MarketHistory,
-  { range, republishDates = [], ...options }: BackfillOptions,
+  { range, republishDates = [], onIncompleteDate, ...options }: BackfillOptions,
 ): Promise<IsoDate[]> {
-  const dates = listPriceDates(history).filter(
-    (date) => date >= HISTORY_START_DATE && date >= range.startDate && date <= range.endDate,
-  );
+  const isInRange = (date: IsoDate): boolean =>
+    date >= HISTORY_START_DATE && date >= range.startDate && date <= range.endDate;
+  const { completeDates, incompleteDates } = listPriceDates(history);
+  for (const date of incompleteDates.filter(isInRange)) onIncompleteDate?.(date);
+  const dates = completeDates.filter(isInRange);
   if (dates.length === 0) return [];
   const writtenDates = await writeRecords(firestore, history, dates, {
     ...options,

@@ -8,7 +8,8 @@ import { PublishError } from './publishError';
 import { publishFilings, publishInvestorFlows, publishNews } from './publishFeeds';
 import type { PublishProgress } from './writeRecords';
 
-interface ImportOptions extends Omit<BackfillOptions, 'onProgress'> {
+interface ImportOptions extends Omit<BackfillOptions, 'onProgress' | 'onIncompleteDate'> {
+  onIncompleteDate?: (date: IsoDate, region: Region) => void;
   onProgress?: (progress: PublishProgress & { region: Region }) => void;
 }
 
@@ -19,7 +20,7 @@ interface ImportOptions extends Omit<BackfillOptions, 'onProgress'> {
 export async function importHistory(
   firestore: Firestore,
   source: MarketSource & FeedSource,
-  { onProgress, ...options }: ImportOptions,
+  { onProgress, onIncompleteDate, ...options }: ImportOptions,
 ): Promise<Record<Region, IsoDate[]>> {
   const { range, republishDates = [] } = options;
   const regionInputs = await Promise.all(
@@ -33,7 +34,7 @@ export async function importHistory(
   const flows = await source.loadInvestorFlows(range);
 
   const dates = regionInputs
-    .flatMap(({ history }) => listPriceDates(history))
+    .flatMap(({ history }) => listPriceDates(history).completeDates)
     .filter((date) => date >= range.startDate && date <= range.endDate);
   const rangeText = `from ${range.startDate} to ${range.endDate}`;
   if (dates.length === 0) throw new PublishError(`The source has no prices ${rangeText}.`);
@@ -49,6 +50,7 @@ export async function importHistory(
     writtenDates[region] = await backfillHistory(firestore, history, {
       ...options,
       onProgress: (progress) => onProgress?.({ ...progress, region }),
+      onIncompleteDate: (date) => onIncompleteDate?.(date, region),
     });
     await publishFilings(firestore, region, filings);
     await publishNews(firestore, news);

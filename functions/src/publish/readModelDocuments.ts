@@ -60,8 +60,9 @@ function createScreenerRow(stock: ScoredStock): ScreenerRow {
   const score = hasCurrentScore(stock) ? stock.score : null;
   const { marketCap, revenueGrowth, debtRatio } = stock.keyFigures;
   return {
-    ...getStockIdentity(stock),
-    ...pick(stock, ['isInPool', 'unscoredReason', 'revisionDirection']),
+    isInPool: stock.isInPool,
+    unscoredReason: stock.unscoredReason,
+    revisionDirection: stock.revisionDirection,
     total: score?.total ?? null,
     parts: score?.parts ?? null,
     rank: score?.rank ?? null,
@@ -69,6 +70,7 @@ function createScreenerRow(stock: ScoredStock): ScreenerRow {
     marketCap: marketCap && round(marketCap),
     revenueGrowth: revenueGrowth && round(revenueGrowth, SCREENER_RATIO_DECIMALS),
     debtRatio: debtRatio && round(debtRatio, SCREENER_RATIO_DECIMALS),
+    ...getStockIdentity(stock),
   };
 }
 

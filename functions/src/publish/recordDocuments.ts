@@ -7,7 +7,7 @@ function listScoreDeltas({ stocks, region, date }: ScoredDay): ScoreDelta[] {
     .filter(hasCurrentScore)
     .flatMap(({ code, name, nameKo, score: { total }, change, moverRank }) =>
       change && change.delta !== 0
-        ? { ...change, code, name, nameKo, region, date, total, moverRank }
+        ? { code, name, nameKo, region, date, total, moverRank, ...change }
         : [],
     );
 }

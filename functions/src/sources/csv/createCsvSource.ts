@@ -49,7 +49,7 @@ export function createCsvSource(directory: string): MarketSource & FeedSource {
   const getNews = memoize((region: Region) => (region === 'KR' ? readKoreanNews(directory) : []));
 
   return {
-    listTradingDates: async (region) => listPriceDates(getMarket(region)),
+    listTradingDates: async (region) => listPriceDates(getMarket(region)).completeDates,
     loadMarketHistory: async (region) => getMarket(region),
     loadFilings: async (region, range) =>
       getFilings(region).filter(({ date }) => isInRange(date, range)),

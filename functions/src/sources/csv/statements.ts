@@ -48,17 +48,19 @@ export function scaleAmount(amount: number | null, unit: number): number | null 
   return amount === null ? null : Math.round(amount * unit);
 }
 
+// `report` is spread last: after a leading spread, V8 gives every object a hidden class of its own.
+
 export function createIncomeStatement(
   report: Report,
   row: Record<keyof typeof INCOME_COLUMNS, number | null>,
   unit: number,
 ): IncomeStatement {
   return {
-    ...report,
     revenue: scaleAmount(row.revenue, unit),
     operatingProfit: scaleAmount(row.operating_profit, unit),
     preTaxIncome: null,
     netIncome: scaleAmount(row.net_income, unit),
+    ...report,
   };
 }
 
@@ -68,11 +70,11 @@ export function createBalanceSheet(
   unit: number,
 ): BalanceSheet {
   return {
-    ...report,
     totalAssets: scaleAmount(row.total_assets, unit),
     totalLiabilities: scaleAmount(row.total_liabilities, unit),
     totalEquity: scaleAmount(row.total_equity, unit),
     currentAssets: scaleAmount(row.current_assets, unit),
     currentLiabilities: scaleAmount(row.current_liabilities, unit),
+    ...report,
   };
 }
