@@ -1,5 +1,6 @@
 import { registerRootComponent } from 'expo';
 
 import { createDevApp } from './app/createDevApp';
+import './app/scoreRangePreview.css';
 
 registerRootComponent(createDevApp());

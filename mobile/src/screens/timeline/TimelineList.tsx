@@ -46,6 +46,7 @@ export function TimelineList({ uid }: { uid: string }): ReactElement {
       <OfflineBanner query={query} />
       <FlashList
         data={changes}
+        testID="timeline-list"
         keyExtractor={({ code, date }) => `${code}_${date}`}
         renderItem={({ item, index }) => (
           <TimelineRow change={item} isFirstOfDate={item.date !== changes?.[index - 1]?.date} />

@@ -13,7 +13,7 @@ export interface TimelineCriteria {
 }
 
 export function getTimelineCursor({ date, code }: ScoreDelta): PageCursor {
-  return [date, code];
+  return [date, `${code}_${date}`];
 }
 
 export function buildTimelinePageQueries(
@@ -28,7 +28,7 @@ export function buildTimelinePageQueries(
     ],
     orderBy: [
       { field: 'date', direction: 'desc' },
-      { field: 'code', direction: 'desc' },
+      { field: '__name__', direction: 'desc' },
     ],
     limit: PAGE_SIZE,
     startAfter: cursor ?? undefined,
