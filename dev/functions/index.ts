@@ -1,13 +1,17 @@
-import { createFunctions } from '@yukgak/functions/createFunctions';
+import { createCallableFunctions } from '@yukgak/functions/createCallableFunctions';
 import { initializeApp } from 'firebase-admin/app';
+import { getAuth } from 'firebase-admin/auth';
+import { getFirestore } from 'firebase-admin/firestore';
 import { getAdminOptions } from '../emulators/adminOptions';
 import { DEV_PROJECT_ID } from '../ports';
 import { fakeReceiptVerifier } from './fakeReceipts';
 
-// The scheduled functions are not exported: the emulator cannot run a schedule.
-export const { verifyPurchase, deleteAccount } = createFunctions({
-  app: initializeApp(getAdminOptions(DEV_PROJECT_ID)),
+const app = initializeApp(getAdminOptions(DEV_PROJECT_ID));
+
+// The emulator cannot run a schedule, so the control server publishes instead of the pipeline.
+export const { verifyPurchase, deleteAccount } = createCallableFunctions({
+  firestore: getFirestore(app),
+  auth: getAuth(app),
   clock: Date.now,
   receiptVerifier: fakeReceiptVerifier,
-  pushSender: null,
 });

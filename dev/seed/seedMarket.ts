@@ -16,6 +16,7 @@ export async function seedMarket(
   };
   await importHistory(firestore, source, {
     range,
+    onIncompleteDate: (date, region) => log(`Skipped ${region} ${date}: its prices are incomplete`),
     onProgress: ({ region, date, completedDayCount, dayCount }) =>
       log(`Published ${region} ${date} (${completedDayCount}/${dayCount})`),
   });

@@ -18,14 +18,14 @@ const SETTLE_DURATION = 400;
 
 export const test = base.extend<SceneOptions & SceneFixtures>({
   textSize: ['M', { option: true }],
-  storageState: async ({ baseURL = '', textSize }, provide) => {
+  storageState: async ({ baseURL, textSize }, provide) => {
     // redux-persist stores each field as JSON inside a JSON object.
     const fields = {
       textSize: JSON.stringify(textSize),
       _persist: JSON.stringify({ version: SCHEMA_VERSION, rehydrated: true }),
     };
     const localStorage = [{ name: 'persist:preferences', value: JSON.stringify(fields) }];
-    await provide({ cookies: [], origins: [{ origin: baseURL, localStorage }] });
+    await provide({ cookies: [], origins: [{ origin: String(baseURL), localStorage }] });
   },
   captureScene: async ({ page }, provide, { project }) => {
     await provide(async (name) => {
