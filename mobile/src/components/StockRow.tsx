@@ -39,7 +39,7 @@ export const StockRow = memo(function StockRow({
     >
       {stock.parts !== undefined && <Hexagon size={38} parts={stock.parts} />}
       <View style={styles.labels}>
-        <Text weight="semibold" numberOfLines={1}>
+        <Text weight="semibold" numberOfLines={2}>
           {getName(stock)}
         </Text>
         {subtitle !== undefined && (

@@ -11,6 +11,18 @@ const { useGetHomeSnapshotQuery } = api.injectEndpoints({
       queryFn: createQueryFn((region, { database }) =>
         database.getDocument<HomeSnapshot>(`homeSnapshots/${region}`),
       ),
+      // Once Home shows a new day, the other screens must not keep showing the previous one.
+      async onQueryStarted(_region, { dispatch, getCacheEntry, queryFulfilled }) {
+        const previousDate = getCacheEntry().data?.date;
+        const [result] = await Promise.allSettled([queryFulfilled]);
+        if (
+          previousDate &&
+          result.status === 'fulfilled' &&
+          result.value.data?.date !== previousDate
+        ) {
+          dispatch(api.internalActions.onFocus());
+        }
+      },
     }),
   }),
 });

@@ -1,8 +1,13 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { AppState, RefreshControl } from 'react-native';
 import type { AppStateStatus } from 'react-native';
 
-import { buildHomeSnapshot, buildStockCard, buildStockDocument } from '../testing/documents';
+import {
+  buildDailyScore,
+  buildHomeSnapshot,
+  buildStockCard,
+  buildStockDocument,
+} from '../testing/documents';
 import { createTestServices } from '../testing/createTestServices';
 import type { FakeStorage } from '../testing/fakeDevice';
 import { advanceTime, renderApp, renderScreen } from '../testing/renderApp';
@@ -111,6 +116,26 @@ describe('a refresh', () => {
     const { database } = await renderApp({ documents: buildDocuments('Fresh Inc') });
     await changeAppState('inactive', 'background', 'active');
     expect(database.requests).toHaveLength(2);
+  });
+
+  test('of Home that finds a new day reloads a stock that was opened earlier', async () => {
+    const { database, navigation } = await renderApp({
+      documents: { ...buildDocuments('Fresh Inc'), 'stocks/000001': buildStockDocument() },
+    });
+    act(() => navigation.navigate('StockDetail', { code: '000001' }));
+    await advanceTime();
+    act(() => navigation.goBack());
+    database.documents.set('homeSnapshots/KR', buildHomeSnapshot({ date: '2026-12-01' }));
+    database.documents.set(
+      'stocks/000001',
+      buildStockDocument({ score: buildDailyScore({ summary: 'Estimates rose.' }) }),
+    );
+
+    fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
+    await advanceTime();
+    act(() => navigation.navigate('StockDetail', { code: '000001' }));
+    await advanceTime();
+    expect(screen.getByText('Estimates rose.')).toBeOnTheScreen();
   });
 
   test('does not follow a system dialog', async () => {

@@ -45,5 +45,5 @@ const useStyles = createUseStyles(({ colors }) => ({
     borderRadius: radii.pill,
     backgroundColor: colors.surface2,
   },
-  action: { marginTop: spacing.sm },
+  action: { minWidth: 112, marginTop: spacing.sm },
 }));

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import type { ToastConfig, ToastConfigParams } from 'react-native-toast-message';
@@ -20,8 +20,16 @@ const TOAST_CONFIG: ToastConfig = {
 
 export function ToastHost(): ReactElement {
   const { bottom } = useSafeAreaInsets();
+  const styles = useStyles();
   return (
-    <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={bottom + TAB_BAR_CLEARANCE} />
+    <View style={styles.layer}>
+      <Toast
+        config={TOAST_CONFIG}
+        type="message"
+        position="bottom"
+        bottomOffset={bottom + TAB_BAR_CLEARANCE}
+      />
+    </View>
   );
 }
 
@@ -51,6 +59,8 @@ function ToastMessage({ message, action }: ToastContent): ReactElement {
 }
 
 const useStyles = createUseStyles(({ colors }) => ({
+  // Clips the hidden toast, which the library parks below the screen.
+  layer: { ...StyleSheet.absoluteFill, overflow: 'hidden', pointerEvents: 'box-none' },
   toast: {
     minHeight: MIN_TOUCH_SIZE,
     alignSelf: 'stretch',

@@ -40,7 +40,7 @@ export const ScoreCard = memo(function ScoreCard({ card }: { card: StockCard }):
     >
       <Hexagon size={48} parts={card.parts} />
       <View style={styles.labels}>
-        <Text size={15} weight="semibold" numberOfLines={1}>
+        <Text size={15} weight="semibold" numberOfLines={2}>
           {getName(card)}
         </Text>
         <Text size={12} color="muted">
