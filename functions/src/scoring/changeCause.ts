@@ -117,6 +117,9 @@ export function attributeMetricChange(
   metricId: MetricId,
   transition: StockTransition,
 ): Attribution {
+  // An unchanged value ranks differently only in another comparison group.
+  if (transition.metrics[metricId]?.value === transition.previousStock.metrics[metricId]?.value)
+    return attributeTo('peerChange');
   if (isPriceDriven(metricId, transition)) return attributeTo('priceChange');
   switch (METRIC_FORMULAS[metricId].input) {
     case 'estimates':

@@ -4,7 +4,7 @@ import type { UnscoredReason } from '@yukgak/domain/documents/stocks';
 import type { Language } from '@yukgak/domain/markets';
 
 const ENGLISH = {
-  period: (startDate: string, endDate: string) => `Scores from ${startDate} to ${endDate}.`,
+  period: (startDate: string, endDate: string) => `This report covers ${startDate} to ${endDate}.`,
   emptyWatchlist: 'Star a stock, and its week will appear in your next report.',
   noComparableStock: 'None of your stocks had a score at both ends of the week.',
   watchlistWeek: ({ up, down, flat }: RevisionCounts) =>

@@ -40,7 +40,10 @@ function adjustTargetPrice(
 }
 
 export function collectStockFacts(history: SecurityHistory, dates: ScoringDates): StockFacts {
-  const { security, prices, targetPrices } = history;
+  const { security, prices } = history;
+  // Portals repeat a company's consensus on its preferred shares, to which it does not apply.
+  const { estimates, targetPrices } =
+    security.kind === 'preferredShare' ? { estimates: [], targetPrices: [] } : history;
   const splits = listSplits(prices);
   const priceWindow = getPriceWindow(prices, dates.date);
   const lastPrice = prices[priceWindow.lastIndex];
@@ -58,7 +61,7 @@ export function collectStockFacts(history: SecurityHistory, dates: ScoringDates)
     statements,
     perShare: selectPerShareValues(history.perShareFigures, splits, dates),
     estimates: selectEstimates(
-      history.estimates,
+      estimates,
       { reportedPeriodEnd, isFinancial: security.isFinancial },
       dates,
     ),
