@@ -15,8 +15,12 @@ const PROBE_STOCKS: ProbeStocks = {
 
 function checkProductionHosts(): Promise<CheckResult[]> {
   const credentials = readCredentials(process.env);
-  const providers = createLiveProviders({ credentials, connection: PRODUCTION_CONNECTION });
-  return checkLiveSources(providers, PROBE_STOCKS, Date.now());
+  const connection = { ...PRODUCTION_CONNECTION, retryLimit: 0 };
+  return checkLiveSources(
+    createLiveProviders({ credentials, connection }),
+    PROBE_STOCKS,
+    Date.now(),
+  );
 }
 
 async function checkSources({ recorded }: { recorded?: string }): Promise<void> {

@@ -100,10 +100,11 @@ export async function checkLiveSources(
     ...listKoreanChecks(providers, stocks.korean, date),
     ...listUsChecks(providers, stocks.us, date),
   };
-  const results = await Promise.all(
-    Object.entries(checks).map(([name, check]) => runCheck(name, check)),
-  );
-  return results.map((result) =>
-    result.message === NO_CLOSING_PRICE ? { ...result, status: 'skipped' } : result,
-  );
+  const results: CheckResult[] = [];
+  // In sequence, because a refusal cancels the host's pending requests and KRX approves each path.
+  for (const [name, check] of Object.entries(checks)) {
+    const result = await runCheck(name, check);
+    results.push(result.message === NO_CLOSING_PRICE ? { ...result, status: 'skipped' } : result);
+  }
+  return results;
 }

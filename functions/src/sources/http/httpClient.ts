@@ -108,7 +108,7 @@ export function createHttpClient(
       if (isFatalSourceError(safeError) && controller === pendingController) {
         // The requests that are still queued would only extend a block.
         pendingController = createSharedController();
-        controller.abort(safeError);
+        controller.abort(new SourceError(safeError.reason, `cancelled after ${safeError.message}`));
       }
       throw safeError;
     }

@@ -54,6 +54,14 @@ function getKind(row: ListingRow): Security['kind'] {
   return row.ISU_ABBRV.includes('스팩') ? 'spac' : 'commonShare';
 }
 
+/** The exchange runs many English names together: `SamsungElectronics`, `LGELECTRONICS`. */
+function separateWords({ ISU_ENG_NM: name, ISU_ABBRV: nameKo }: ListingRow): string {
+  const initials = /^[A-Z]{2,}(?=[가-힣])/.exec(nameKo)?.[0];
+  return (initials ? name.replace(new RegExp(`^${initials}(?=[A-Z])`), '$& ') : name)
+    .replace(/(?<=[a-z]{3})(?=[A-Z][a-z]{2})/g, ' ')
+    .replace(/(?<=[a-z]{3})&(?=[A-Z][a-z])/g, ' & ');
+}
+
 export function parseListings(body: Uint8Array, market: KoreanMarket): ExchangeListing[] | null {
   const rows = parseRows(listingSchema, body);
   if (rows === null) return null;
@@ -61,7 +69,7 @@ export function parseListings(body: Uint8Array, market: KoreanMarket): ExchangeL
     rows.map((row) => ({
       code: row.ISU_SRT_CD,
       nameKo: row.ISU_ABBRV,
-      registeredEnglishName: row.ISU_ENG_NM,
+      registeredEnglishName: separateWords(row),
       market,
       section: row.SECT_TP_NM,
       industryGroup: null,

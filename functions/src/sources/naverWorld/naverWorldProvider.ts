@@ -37,7 +37,10 @@ export function createNaverWorldProvider(
         parseBody: (body) => {
           const parsedPage = parseListingsPage(body);
           if (pageNumber === 1 && parsedPage.listings.length === 0) {
-            throw new SourceError('invalidResponse', 'the first page lists no stock');
+            throw new SourceError(
+              'invalidResponse',
+              'the first page has no stock with marketValueRaw',
+            );
           }
           return parsedPage;
         },

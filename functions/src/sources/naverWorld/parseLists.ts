@@ -11,10 +11,11 @@ const listingsSchema = z.object({
     z.object({
       symbolCode: usCodeSchema,
       reutersCode: z.string().nullish(),
-      stockName: textSchema,
+      stockName: textSchema.nullish(),
       stockNameEng: textSchema.nullish(),
       stockEndType: z.string(),
-      marketValueRaw: nullableNumberSchema,
+      // One obscure row without it must not fail the list; a first page without any does.
+      marketValueRaw: nullableNumberSchema.optional(),
     }),
   ),
 });
@@ -38,12 +39,12 @@ const popularSchema = z.object({
 export function parseListingsPage(body: Uint8Array): { listings: UsListing[]; rowCount: number } {
   const { stocks } = parseJson(listingsSchema, body);
   const listings = stocks.flatMap((stock) => {
-    if (stock.stockEndType !== 'stock' || stock.marketValueRaw === null) return [];
+    if (stock.stockEndType !== 'stock' || !stock.marketValueRaw) return [];
     return {
       code: stock.symbolCode,
       portalCode: stock.reutersCode ?? null,
       name: stock.stockNameEng ? cleanCompanyName(stock.stockNameEng) : null,
-      nameKo: stock.stockName,
+      nameKo: stock.stockName || stock.symbolCode,
       marketCap: stock.marketValueRaw,
     };
   });

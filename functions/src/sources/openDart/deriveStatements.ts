@@ -52,6 +52,7 @@ function deriveIncomeStatement(
 
 function deriveBalanceSheet(report: FinancialReport): BalanceSheet[] {
   if (Object.values(report.balance).every((amount) => amount === null)) return [];
+  // A leading spread would give each object its own hidden class, which slows scoring.
   return [Object.assign(pickReportFields(report), report.balance)];
 }
 

@@ -2,7 +2,8 @@ import { groupBy, mapValues } from 'es-toolkit';
 import { z } from 'zod';
 import { buildDartViewerUrl } from '../../filings/dartViewerUrl';
 import { validateValue } from '../http/parseJson';
-import { dateSchema, koreanCodeSchema, nullableNumberSchema } from '../http/wireValues';
+import { dateSchema, nullableNumberSchema } from '../http/wireValues';
+import { SourceError } from '../sourceError';
 import type {
   BalanceAmounts,
   FinancialReport,
@@ -40,21 +41,23 @@ const amountRowSchema = z.object({
 });
 type AmountRow = z.output<typeof amountRowSchema> & { account: string };
 
+/** `2025.06.30 현재` on a balance sheet, `2025.01.01 ~ 2025.06.30` on an income statement. */
+const spanSchema = z
+  .string()
+  .transform((text) => text.split('~').map((date) => date.trim()))
+  .pipe(z.tuple([dateSchema], dateSchema));
+
 const summaryRowSchema = amountRowSchema
   .extend({
     corp_code: z.string(),
     stock_code: z.string(),
     fs_div: z.enum(['CFS', 'OFS']),
     account_nm: z.string(),
-    // `2025.06.30 현재` on a balance sheet, `2025.01.01 ~ 2025.06.30` on an income statement.
-    thstrm_dt: z
-      .string()
-      .transform((text) => text.split('~').map((date) => date.trim()))
-      .pipe(z.tuple([dateSchema], dateSchema)),
+    thstrm_dt: z.string(),
     currency: z.string(),
   })
   .transform((row) => ({ ...row, account: row.account_nm }));
-type SummaryRow = z.output<typeof summaryRowSchema>;
+type SummaryRow = z.output<typeof summaryRowSchema> & { dates: z.output<typeof spanSchema> };
 
 const fullRowSchema = amountRowSchema
   .extend({ account_id: z.string() })
@@ -92,14 +95,14 @@ function buildReport(companyRows: SummaryRow[], fiscalQuarter: FiscalQuarter): F
   const rows: SummaryRow[] = CFS ?? OFS;
   const [firstRow] = rows;
   if (firstRow === undefined) return [];
-  const [startDate, endDate] = rows.find((row) => row.sj_div === 'IS')?.thstrm_dt ?? [];
+  const [startDate, endDate] = rows.find((row) => row.sj_div === 'IS')?.dates ?? [];
   return [
     {
       code: firstRow.stock_code,
       corpCode: firstRow.corp_code,
       fiscalQuarter,
       fiscalYearStart: startDate ?? null,
-      periodEnd: endDate ?? firstRow.thstrm_dt[0],
+      periodEnd: endDate ?? firstRow.dates[0],
       filedDate: validateValue(dateSchema, firstRow.rcept_no.slice(0, 8)),
       receiptNo: firstRow.rcept_no,
       url: buildDartViewerUrl(firstRow.rcept_no),
@@ -113,8 +116,15 @@ function buildReport(companyRows: SummaryRow[], fiscalQuarter: FiscalQuarter): F
 /** `fnlttMultiAcnt`: the summary accounts of several companies. */
 export function parseReports(body: Uint8Array, fiscalQuarter: FiscalQuarter): FinancialReport[] {
   const rows = parseEnvelope(z.object({ list: z.array(summaryRowSchema) }), body)?.list ?? [];
-  const listedRows = rows.filter((row) => koreanCodeSchema.safeParse(row.stock_code).success);
-  return Object.values(groupBy(listedRows, (row) => row.corp_code)).flatMap((companyRows) =>
+  // One company's unreadable date must not fail the other 49 of its batch.
+  const datedRows = rows.flatMap((row) => {
+    const dates = spanSchema.safeParse(row.thstrm_dt).data;
+    return dates === undefined ? [] : { ...row, dates };
+  });
+  if (rows.length > 0 && datedRows.length === 0) {
+    throw new SourceError('invalidResponse', 'no row has a valid thstrm_dt');
+  }
+  return Object.values(groupBy(datedRows, (row) => row.corp_code)).flatMap((companyRows) =>
     buildReport(companyRows, fiscalQuarter),
   );
 }
