@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { SCHEMA_VERSION } from '@yukgak/domain/documents/stored';
 import { FAILED_REQUEST_ERROR } from '../../support/fixtures';
 import { test } from '../../support/sceneFixtures';
 import { signIn } from '../../support/signIn';
@@ -19,6 +20,9 @@ test('Home and movers as a guest', async ({ page, text, captureScene }) => {
   await page.getByRole('radio', { name: text.common.regions.US }).click();
   await page.getByRole('radio', { name: text.stock.usGroups.quality }).waitFor();
   await captureScene('home-us');
+
+  await page.getByRole('button', { name: text.home.howScoresWork }).scrollIntoViewIfNeeded();
+  await captureScene('home-end');
 });
 
 test('Home while loading, failed and cached', async ({
@@ -48,6 +52,29 @@ test('Home while loading, failed and cached', async ({
 
   await page.getByRole('radio', { name: text.common.regions.US }).click();
   await captureScene('home-offline-uncached');
+});
+
+test('a crash caused by a corrupt cache', async ({
+  page,
+  text,
+  expectedConsoleErrors,
+  captureScene,
+}) => {
+  expectedConsoleErrors.push(/TypeError/);
+  const corruptCache = JSON.stringify({
+    entries: JSON.stringify([{ id: 'KR', data: { date: 0 } }]),
+    _persist: JSON.stringify({ version: SCHEMA_VERSION }),
+  });
+  await page.addInitScript(
+    (value) => localStorage.setItem('persist:cache.homeSnapshots', value),
+    corruptCache,
+  );
+  await page.goto('/');
+  await page.getByText(text.common.crash.title, { exact: true }).waitFor();
+  await captureScene('crash');
+
+  await page.getByRole('button', { name: text.common.crash.restart }).click();
+  await waitForCards(page);
 });
 
 test('movers with PRO', async ({ page, text, backend, captureScene }) => {

@@ -1,8 +1,9 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { getLinkingURL } from 'expo-linking';
 import * as SplashScreen from 'expo-splash-screen';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
-import { BackHandler, Linking } from 'react-native';
+import { BackHandler } from 'react-native';
 
 import { createTestServices } from '../testing/createTestServices';
 import { buildStockDocument } from '../testing/documents';
@@ -11,6 +12,7 @@ import { Sheet } from '../ui/Sheet';
 import { showToast } from '../ui/toast';
 import { createApp } from './createApp';
 
+jest.mock('expo-linking');
 jest.mock('expo-splash-screen');
 
 const TRANSITION_MS = 600;
@@ -31,7 +33,7 @@ describe('a launch', () => {
   });
 
   test('from a stock link opens that stock', async () => {
-    jest.mocked(Linking.getInitialURL).mockResolvedValueOnce('yukgak://stock/000001');
+    jest.mocked(getLinkingURL).mockReturnValueOnce('yukgak://stock/000001');
     await launchApp();
     expect(screen.getByText('Revenue rose 20% on the year.')).toBeOnTheScreen();
   });

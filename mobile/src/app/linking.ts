@@ -1,14 +1,22 @@
 import { getStateFromPath } from '@react-navigation/native';
 import type { LinkingOptions } from '@react-navigation/native';
 import { LINK_PREFIX } from '@yukgak/domain/deepLinks';
+import { clearInitialURL, getLinkingURL } from 'expo-linking';
 
 import type { StackRoutes } from './routes';
 
-/** A stock code, a ticker or a date. It becomes a document id, so it must not hold a slash. */
+/** A screen name and an optional code or date, which becomes a document id and so has no slash. */
 const PATH_PATTERN = /^\/?([a-z-]+(\/[A-Za-z0-9][A-Za-z0-9.-]{0,15})?\/?)?$/;
 
 export const linking: LinkingOptions<StackRoutes> = {
   prefixes: [LINK_PREFIX],
+  // Synchronous, unlike the default, which gives up on a slow cold start. The link is used once, so
+  // a restart after a crash returns to Home.
+  getInitialURL() {
+    const url = getLinkingURL();
+    clearInitialURL();
+    return url;
+  },
   config: {
     // Puts the tabs under a linked screen, so that Back has somewhere to go.
     initialRouteName: 'Tabs',

@@ -7,7 +7,7 @@ import type { ColorToken } from '../theme/colors';
 import { useTheme } from '../theme/theme';
 import { getHexagonPoints, HEXAGON_ASPECT_RATIO } from './hexagonGeometry';
 
-export interface HexagonSeries {
+interface HexagonSeries {
   parts: Parts;
   color: ColorToken;
 }

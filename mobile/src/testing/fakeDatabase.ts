@@ -10,7 +10,7 @@ import type {
 } from '../services/database';
 import type { Services } from '../services/services';
 
-export interface DatabaseRequest {
+interface DatabaseRequest {
   method: keyof Database;
   /** The document's path, or the collection's for a query. */
   path: string;

@@ -33,7 +33,12 @@ export function SheetHost({ children }: { children: ReactNode }): ReactElement {
 
   return (
     <SheetRegistryContext value={registry}>
-      <View aria-hidden={sheets.some(({ isOpen }) => isOpen)} style={styles.app}>
+      {/* Not collapsable: toggling aria-hidden would otherwise re-parent the native screens. */}
+      <View
+        collapsable={false}
+        aria-hidden={sheets.some(({ isOpen }) => isOpen)}
+        style={styles.app}
+      >
         {children}
       </View>
       {sheets.map(({ id, content, isOpen }) => (

@@ -30,7 +30,7 @@ export const common = {
   },
   crash: {
     title: 'Something went wrong',
-    message: 'Restart to carry on. Your settings and watchlist are safe.',
+    message: 'Your settings and watchlist are safe.',
     restart: 'Restart',
   },
 };

@@ -12,7 +12,7 @@ export const home: typeof english = {
     groupLabel: '그룹',
     all: '전체',
     captions: {
-      all: '실적 추정치 없이 미국 종목끼리 매긴 점수예요. 한국 점수와는 비교할 수 없어요.',
+      all: '실적 추정치 없이 따로 매겨서 한국 점수와 비교할 수 없어요.',
       popular: '투자자들이 가장 많이 찾는 미국 종목이에요.',
       quality: '그 밖의 미국 대형주 중 재무 건전성과 성장성으로 고른 종목이에요.',
     },

@@ -4,7 +4,7 @@ export const methodology: typeof english = {
   title: '점수 산정 방법',
   headline: '여섯 항목, 하나의 점수',
   introduction:
-    '거래일마다 모든 종목에 0~100점을 매겨요. 공개된 사실을 다른 종목과 비교한 순위이고, 예측이 아니에요.',
+    '거래일마다 종목별로 0~100점을 매겨요. 공개된 사실을 다른 종목과 비교한 순위이고, 예측이 아니에요.',
   stepsTitle: '점수가 나오기까지',
   steps: {
     pool: {
