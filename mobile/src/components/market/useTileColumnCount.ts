@@ -1,12 +1,6 @@
-import { useWindowDimensions } from 'react-native';
+import { useIsNarrowScreen } from '../../ui/useIsNarrowScreen';
 
-import { useTheme } from '../../theme/theme';
-
-/** The narrowest screen, at text size M, on which "Semiconductors" fits a third of the width. */
-const THREE_COLUMN_WIDTH = 370;
-
+/** On a narrow screen, "Semiconductors" does not fit a third of the width. */
 export function useTileColumnCount(): number {
-  const { width, fontScale } = useWindowDimensions();
-  const { textScale } = useTheme();
-  return width / (textScale * fontScale) >= THREE_COLUMN_WIDTH ? 3 : 2;
+  return useIsNarrowScreen() ? 2 : 3;
 }

@@ -1,7 +1,7 @@
 import { FULL_SCORE_RANGE } from '@yukgak/domain/screening/scoreRange';
 import type { ScoreRange } from '@yukgak/domain/screening/scoreRange';
 import type { ReactElement } from 'react';
-import Svg, { Path } from 'react-native-svg';
+import Svg, { Line, Path } from 'react-native-svg';
 
 import { useTheme } from '../../theme/theme';
 import { getTrackX } from './trackGeometry';
@@ -48,6 +48,14 @@ export function ScoreHistogram({ countsByTotal, range, width }: ScoreHistogramPr
   const barProps = { strokeWidth: barWidth, strokeLinecap: 'round' } as const;
   return (
     <Svg aria-hidden width={width} height={HEIGHT}>
+      <Line
+        x1={getTrackX(0, width)}
+        x2={getTrackX(FULL_SCORE_RANGE.maximum, width)}
+        y1={HEIGHT}
+        y2={HEIGHT}
+        stroke={colors.border}
+        strokeWidth={2}
+      />
       <Path d={buildBarsPath(allCounts)} stroke={colors.borderStrong} {...barProps} />
       <Path
         d={buildBarsPath(countByBin(countsByTotal, range))}

@@ -11,7 +11,7 @@ import {
 } from '@yukgak/domain/screening/screenRows';
 import type { ScoredRow } from '@yukgak/domain/screening/screenRows';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
-import { useCallback, useDeferredValue, useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -20,6 +20,7 @@ import type { QueryState } from '../../store/queryState';
 import type { DecodedScreener } from '../../store/screeners';
 import { MIN_TOUCH_SIZE, spacing } from '../../theme/tokens';
 import { EmptyState } from '../../ui/EmptyState';
+import { ListCell } from '../../ui/ListCell';
 import { Text } from '../../ui/Text';
 import { useContentPadding } from '../../ui/useContentPadding';
 import { useRefreshControl } from '../../ui/useRefreshControl';
@@ -68,9 +69,7 @@ export function ScreenResults({
     [screener, conditions, sortId],
   );
   const countsByTotal = useMemo(() => countByTotal(candidates), [candidates]);
-  // On a slow phone the list may skip steps of a drag; the thumb never waits for it.
-  const listRange = useDeferredValue(range);
-  const rows = useMemo(() => filterByRange(candidates, listRange), [candidates, listRange]);
+  const rows = useMemo(() => filterByRange(candidates, range), [candidates, range]);
 
   const renderRow = useCallback<ListRenderItem<ScoredRow>>(
     ({ item }) => <StockRow stock={item} subtitle={getSubtitle(item)} onPress={openStock} />,
@@ -81,6 +80,7 @@ export function ScreenResults({
     <FlashList
       data={rows}
       renderItem={renderRow}
+      CellRendererComponent={ListCell}
       keyExtractor={({ code }) => code}
       maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
       contentContainerStyle={contentPadding}

@@ -12,12 +12,14 @@ export const discover = {
   removeCondition: 'Remove {{label}}',
   revenueGrowthAbove: {
     title: 'Revenue growth',
+    shortTitle: 'Growth',
     description: 'The latest quarter against a year earlier. Financial companies are left out.',
     option: 'Above {{percent}}',
     chip: 'Revenue growth > {{percent}}',
   },
   debtRatioBelow: {
     title: 'Debt ratio',
+    shortTitle: 'Debt',
     description: 'Liabilities against equity. Companies with negative equity are left out.',
     option: 'Below {{percent}}',
     chip: 'Debt ratio < {{percent}}',
@@ -47,8 +49,9 @@ export const discover = {
     all: 'All stocks',
   },
   parts: {
-    title: 'Six parts',
-    description: 'Set a minimum for any part. 80 or more is about the top fifth.',
+    title: 'Parts of the score',
+    shortTitle: 'Parts',
+    description: 'Set a minimum for any part. 80+ is about the top fifth.',
     any: 'Any',
     minimum: '{{part}} {{minimum}}+',
     showResults_one: 'Show {{formattedCount}} stock',

@@ -11,7 +11,7 @@ export const market = {
   index: {
     title: 'Market index',
     summary:
-      'How hot KOSPI runs and how investors feel, from 0 to 100. Changes are for {{date}}, against the trading day before.',
+      'How hot KOSPI runs and how investors feel, from 0 to 100, with the day’s change on {{date}}.',
     close: 'Close',
     chart: 'Overheating and sentiment over {{dayCount}} trading days',
     componentsTitle: { overheat: 'Behind overheating', sentiment: 'Behind sentiment' },
@@ -68,12 +68,13 @@ export const market = {
     columns: { foreign: 'Foreign', institution: 'Inst.', individual: 'Indiv.', otherCorp: 'Other' },
     bought: '{{investor}} bought a net {{amount}}.',
     sold: '{{investor}} sold a net {{amount}}.',
+    investorType: 'Investor type',
     netBuying: 'KOSPI net buying',
     recentDays_one: 'Last trading day',
     recentDays_other: 'Last {{count}} trading days',
     cumulative_one: 'Running total, {{count}} day',
     cumulative_other: 'Running total, {{count}} days',
-    axisUnit: '₩ billions',
+    axisUnit: '₩ trillions',
     totalThrough: 'Through {{date}}',
     daily: 'Day by day',
   },

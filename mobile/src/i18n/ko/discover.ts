@@ -14,12 +14,14 @@ export const discover: typeof english = {
   removeCondition: '{{label}} 조건 지우기',
   revenueGrowthAbove: {
     title: '매출 성장',
+    shortTitle: '매출 성장',
     description: '최근 분기 매출을 1년 전과 비교해요. 금융회사는 제외돼요.',
     option: '{{percent}} 초과',
     chip: '매출 성장 > {{percent}}',
   },
   debtRatioBelow: {
     title: '부채비율',
+    shortTitle: '부채비율',
     description: '부채를 자기자본으로 나눈 값이에요. 완전자본잠식 기업은 제외돼요.',
     option: '{{percent}} 미만',
     chip: '부채비율 < {{percent}}',
@@ -50,6 +52,7 @@ export const discover: typeof english = {
   },
   parts: {
     title: '항목 점수',
+    shortTitle: '항목 점수',
     description: '항목마다 최저 점수를 정할 수 있어요. 80점 이상은 대략 상위 20%예요.',
     any: '전체',
     minimum: '{{part}} {{minimum}}+',

@@ -27,7 +27,7 @@ export function ConditionChip({
   const [isOpen, setIsOpen] = useState(false);
   const { key, title, description, options } = menu;
   const selectedOption = options.find(({ value }) => value === conditions[key]);
-  const label = selectedOption?.chipLabel ?? selectedOption?.label ?? title;
+  const label = selectedOption?.chipLabel ?? selectedOption?.label ?? menu.shortTitle ?? title;
 
   return (
     <>

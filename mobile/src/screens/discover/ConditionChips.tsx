@@ -4,12 +4,14 @@ import { getFilterRegion } from '@yukgak/domain/screening/criteria';
 import type { Conditions, Criteria } from '@yukgak/domain/screening/criteria';
 import { filterByConditions, filterByRange } from '@yukgak/domain/screening/screenRows';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { spacing } from '../../theme/tokens';
+import { SCREEN_PADDING } from '../../theme/tokens';
+import { useIsNarrowScreen } from '../../ui/useIsNarrowScreen';
 import { ConditionChip } from './ConditionChip';
 import { PartMinimumChips } from './PartMinimumChips';
 import { useConditionMenus } from './useConditionMenus';
+import type { ConditionMenu } from './useConditionMenus';
 
 interface ConditionChipsProps {
   criteria: Criteria;
@@ -22,7 +24,8 @@ export function ConditionChips({
   rowsByRegion,
   onChange,
 }: ConditionChipsProps): ReactElement {
-  const menus = useConditionMenus(getFilterRegion(conditions.market));
+  const { figureMenus, groupMenus } = useConditionMenus(getFilterRegion(conditions.market));
+  const isNarrowScreen = useIsNarrowScreen();
 
   function countMatches(changes: Partial<Conditions>): number | undefined {
     const nextConditions = { ...conditions, ...changes };
@@ -30,26 +33,42 @@ export function ConditionChips({
     return rows && filterByRange(filterByConditions(rows, nextConditions), range).length;
   }
 
-  return (
-    <View style={styles.chips}>
-      {menus.map((menu) => (
-        <ConditionChip
-          key={menu.key}
-          menu={menu}
-          conditions={conditions}
-          countMatches={countMatches}
-          onChange={onChange}
-        />
-      ))}
+  function renderChip(menu: ConditionMenu): ReactElement {
+    return (
+      <ConditionChip
+        key={menu.key}
+        menu={menu}
+        conditions={conditions}
+        countMatches={countMatches}
+        onChange={onChange}
+      />
+    );
+  }
+
+  const chips = (
+    <View style={[styles.chips, isNarrowScreen ? styles.singleRow : styles.wrapped]}>
+      {figureMenus.map(renderChip)}
       <PartMinimumChips
         partMinimums={conditions.partMinimums}
         countMatches={countMatches}
         onChange={onChange}
       />
+      {groupMenus.map(renderChip)}
     </View>
+  );
+  // On a narrow screen, wrapped chips would push the live count out of sight of the slider.
+  return isNarrowScreen ? (
+    <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.scrollView}>
+      {chips}
+    </ScrollView>
+  ) : (
+    chips
   );
 }
 
 const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm - 2 },
+  chips: { flexDirection: 'row', columnGap: 6 },
+  wrapped: { flexWrap: 'wrap' },
+  singleRow: { paddingHorizontal: SCREEN_PADDING },
+  scrollView: { marginHorizontal: -SCREEN_PADDING },
 });

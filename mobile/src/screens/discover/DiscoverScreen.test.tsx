@@ -140,7 +140,7 @@ describe('conditions', () => {
 
   it('filters by a minimum for one part', async () => {
     await renderDiscover();
-    await pressButton('Six parts');
+    await pressButton('Parts of the score');
     fireEvent.press(screen.getByRole('radio', { name: 'Earnings surprise 80+' }));
     await pressButton('Show 1 stock');
     expect(listStockNames()).toEqual(['Alder']);

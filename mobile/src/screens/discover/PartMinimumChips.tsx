@@ -32,7 +32,7 @@ export function PartMinimumChips({
   countMatches,
   onChange,
 }: PartMinimumChipsProps): ReactElement {
-  const { t } = useTranslation(['discover', 'stock']);
+  const { t } = useTranslation(['discover', 'stock', 'common']);
   const [isOpen, setIsOpen] = useState(false);
 
   function setMinimum(partId: PartId, minimum: number): void {
@@ -42,7 +42,11 @@ export function PartMinimumChips({
   }
 
   function renderSheet(): ReactElement {
-    const count = countMatches({}) ?? 0;
+    const count = countMatches({});
+    const closeLabel =
+      count === undefined
+        ? t('common:close')
+        : t('parts.showResults', { count, formattedCount: formatNumber(count) });
     const closeSheet = (): void => setIsOpen(false);
     return (
       <Sheet
@@ -50,12 +54,7 @@ export function PartMinimumChips({
         title={t('parts.title')}
         description={t('parts.description')}
         onClose={closeSheet}
-        footer={
-          <Button
-            label={t('parts.showResults', { count, formattedCount: formatNumber(count) })}
-            onPress={closeSheet}
-          />
-        }
+        footer={<Button label={closeLabel} onPress={closeSheet} />}
       >
         {PART_IDS.map((partId) => {
           const part = t(`stock:parts.${partId}`);
@@ -91,7 +90,12 @@ export function PartMinimumChips({
 
   return (
     <>
-      <Chip label={t('parts.title')} trailingIcon={ChevronDown} onPress={() => setIsOpen(true)} />
+      <Chip
+        label={t('parts.shortTitle')}
+        accessibilityLabel={t('parts.title')}
+        trailingIcon={ChevronDown}
+        onPress={() => setIsOpen(true)}
+      />
       {PART_IDS.filter((partId) => partMinimums[partId] !== undefined).map((partId) => (
         <RemovableChip
           key={partId}

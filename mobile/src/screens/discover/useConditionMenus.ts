@@ -18,14 +18,18 @@ type ConditionKey = Exclude<keyof Conditions, 'partMinimums'>;
 export interface ConditionMenu {
   key: ConditionKey;
   title: string;
+  /** Labels the chip of an unset condition, when `title` is too long for it. */
+  shortTitle?: string;
   description?: string;
   /** False for a condition that always has a value, such as the market. */
   isRemovable: boolean;
   options: { value: Conditions[ConditionKey]; label: string; chipLabel?: string }[];
 }
 
-/** One menu per single-valued condition, in the order of their chips. */
-export function useConditionMenus(region: Region): ConditionMenu[] {
+/** One menu per single-valued condition: those on a stock's figures, and those on its group. */
+export function useConditionMenus(
+  region: Region,
+): Record<'figureMenus' | 'groupMenus', ConditionMenu[]> {
   const { t } = useTranslation('discover');
   const { getIndustryName } = useFormat();
 
@@ -37,6 +41,7 @@ export function useConditionMenus(region: Region): ConditionMenu[] {
       return {
         key,
         title: t(`${key}.title`),
+        shortTitle: t(`${key}.shortTitle`),
         description: t(`${key}.description`),
         isRemovable: true,
         options: thresholds.map((value) => {
@@ -50,7 +55,7 @@ export function useConditionMenus(region: Region): ConditionMenu[] {
       };
     }
 
-    return [
+    const figureMenus: ConditionMenu[] = [
       createThresholdMenu('revenueGrowthAbove', GROWTH_THRESHOLDS),
       createThresholdMenu('debtRatioBelow', DEBT_THRESHOLDS),
       {
@@ -63,6 +68,8 @@ export function useConditionMenus(region: Region): ConditionMenu[] {
           label: t(`consensus.${region}.${value}`),
         })),
       },
+    ];
+    const groupMenus: ConditionMenu[] = [
       {
         key: 'industryId',
         title: t('industry'),
@@ -87,5 +94,6 @@ export function useConditionMenus(region: Region): ConditionMenu[] {
         ],
       },
     ];
+    return { figureMenus, groupMenus };
   }, [getIndustryName, region, t]);
 }

@@ -38,6 +38,8 @@ export function IndustrySearchScreen({ route }: ScreenProps<'IndustrySearch'>): 
         onSelect={(industryId) => updateConditions({ industryId })}
       />
       <ScreenResults
+        // A new industry starts at the top of the list.
+        key={conditions.industryId}
         query={query}
         criteria={criteria}
         onRangeChange={(range) => updateCriteria({ range })}

@@ -19,6 +19,7 @@ import { useRevisions } from '../../store/revisions';
 import { useLimits } from '../../store/sessionHooks';
 import { spacing } from '../../theme/tokens';
 import { Card } from '../../ui/Card';
+import { ListCell } from '../../ui/ListCell';
 import { SectionLabel } from '../../ui/SectionLabel';
 import { Text } from '../../ui/Text';
 import { useContentPadding } from '../../ui/useContentPadding';
@@ -84,6 +85,7 @@ export function RevisionLists({ date, counts, snapshotQuery }: RevisionListsProp
       <FlashList
         data={revisions ? buildItems(revisions, revisionCount) : []}
         renderItem={renderItem}
+        CellRendererComponent={ListCell}
         getItemType={({ type }) => type}
         keyExtractor={(item) =>
           item.type === 'revision' ? item.revision.code : `${item.type}-${item.direction}`

@@ -20,6 +20,7 @@ import {
 } from '../../store/recentSearchesSlice';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
+import { ListCell } from '../../ui/ListCell';
 import { Screen } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
 import { SectionLabel } from '../../ui/SectionLabel';
@@ -104,6 +105,7 @@ export function SearchScreen({ route, navigation }: ScreenProps<'Search'>): Reac
         ref={list}
         data={items}
         renderItem={renderItem}
+        CellRendererComponent={ListCell}
         getItemType={(item) => typeof item}
         keyExtractor={(item) => (typeof item === 'string' ? item : item.code)}
         maintainVisibleContentPosition={{ disabled: true }}
