@@ -80,3 +80,28 @@ test('the next account on the device gets neither the watchlist, the tier nor th
   await getButton(page, text.paywall.restore).click();
   await expect(page.getByText(text.paywall.results.receiptInUse)).toBeVisible();
 });
+
+test('a 500-item watchlist paints from one query and the screener', async ({
+  page,
+  backend,
+  network,
+  text,
+}) => {
+  const user = await backend.createUser('pro');
+  const rows = (await backend.readScreenerRows())
+    .filter(({ total }) => total !== null)
+    .slice(0, 500);
+  await seedWatchItems(
+    backend,
+    user.uid,
+    rows.map(({ code }) => ({ code, scoreAtAdd: 50 })),
+  );
+  await signIn(page, text, user);
+  await expect(page.getByTestId('watch-row').first().locator('circle')).toBeVisible();
+
+  const countRequests = (substring: string): number =>
+    network.firestoreRequests.filter((request) => request.postData()?.includes(substring)).length;
+  await expect(page.getByText('500', { exact: true })).toBeVisible();
+  expect([countRequests('"watch"'), countRequests('/screeners/')]).toEqual([1, 1]);
+  expect(countRequests('/stocks/')).toBeLessThan(30);
+});

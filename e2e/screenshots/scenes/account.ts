@@ -75,6 +75,10 @@ test('a guest signs in as a free user', async ({
   await submitSignIn(page, text, { ...user, password: 'wrong-password' });
   await expect(page.getByText(account.errors.invalidCredentials)).toBeVisible();
   await captureScene('sign-in-refused');
+  await getButton(page, account.switchToCreate).click();
+  await submitSignIn(page, text, { email: 'name@example', password: 'short' });
+  await captureScene('create-account-invalid');
+  await getButton(page, account.switchToSignIn).click();
 
   await submitSignIn(page, text, user);
   await expect(page.getByTestId('watch-row').first().locator('circle')).toBeVisible();
@@ -144,8 +148,38 @@ test('a subscriber', async ({ page, backend, text, captureScene }) => {
   await captureScene('delete-account');
 });
 
-test('the dev panel', async ({ page, captureScene }) => {
+test('a new user without data, permission or a connection', async ({
+  page,
+  backend,
+  text,
+  captureScene,
+  expectedConsoleErrors,
+}) => {
+  expectedConsoleErrors.push(FAILED_REQUEST_ERROR);
+  const { account, alerts, watchlist, common } = text;
+  const user = await backend.createUser();
   await page.goto('/watchlist');
+  await getButton(page, account.signIn).click();
+  const firestoreUrl = `**:${backend.ports.firestore}/**`;
+  await page.route(firestoreUrl, (route) => route.abort());
+  await submitSignIn(page, text, user);
+  await expect(page.getByText(watchlist.errorTitle)).toBeVisible();
+  await captureScene('watchlist-error');
+  await page.unroute(firestoreUrl);
+  await getButton(page, common.retry).click();
+  await expect(page.getByText(watchlist.empty.title)).toBeVisible();
+  await captureScene('watchlist-empty');
+
   await page.getByTestId('dev-bar').click();
+  await page.getByRole('switch', { name: 'Deny push permission' }).click();
+  await page.getByRole('switch', { name: 'Offline' }).click();
   await captureScene('dev-panel');
+  await getButton(page, common.close).click();
+  await page.getByRole('button', { name: watchlist.digests }).click();
+  await scrollDown(page, 1000);
+  await captureScene('paywall-offline');
+  await getButton(page, common.close).click();
+  await getButton(page, common.settings).click();
+  await page.getByRole('button', { name: alerts.title }).click();
+  await captureScene('alert-settings-denied-offline');
 });

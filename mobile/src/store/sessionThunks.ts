@@ -1,6 +1,7 @@
 import type { User } from '../services/auth/authService';
 import { alertsApi } from './alerts';
 import { api } from './api';
+import { recentSearchesCleared } from './recentSearchesSlice';
 import { selectUser, userChanged } from './sessionSlice';
 import type { AppThunk } from './store';
 import { selectAlerts, selectWatchChanges } from './userDataSlice';
@@ -13,6 +14,7 @@ export function changeUser(user: User | null): AppThunk<void> {
     dispatch(userChanged(user));
     if (previousUser && previousUser.uid !== user?.uid) {
       dispatch(api.util.resetApiState());
+      dispatch(recentSearchesCleared());
       void push.clearNotifications();
     }
   };

@@ -7,7 +7,7 @@ import {
   createWatchEntry,
   isWatchItemVisible,
   sortWatchEntries,
-  summarizeWatchlist,
+  summarizeScores,
 } from './watchlist';
 
 const FOURTEEN_DAYS = 14 * millisecondsInDay;
@@ -60,18 +60,18 @@ describe('watch entries', () => {
 
   test('averages leave out missing scores and keep a score of 0', () => {
     // Totals (60 + 80 + 4) / 3; changes (-10 + 4) / 2.
-    expect(summarizeWatchlist(ENTRIES)).toEqual({ averageTotal: 48, averageChange: -3 });
+    expect(summarizeScores(ENTRIES)).toEqual({ averageTotal: 48, averageChange: -3 });
   });
 
   test('there is no average without a score', () => {
-    expect(summarizeWatchlist([buildEntry('A', 70, null)])).toEqual({
+    expect(summarizeScores([buildEntry('A', 70, null)])).toEqual({
       averageTotal: null,
       averageChange: null,
     });
   });
 
   test('sorting by change puts a fall before a missing change', () => {
-    expect(sortWatchEntries(ENTRIES, 'changeSinceAdded').map(({ code }) => code)).toEqual([
+    expect(sortWatchEntries(ENTRIES, 'change').map(({ code }) => code)).toEqual([
       'D',
       'B',
       'A',

@@ -5,20 +5,24 @@ import type { TierLimits } from './limits';
 
 type WatchDayCount = TierLimits['watchDayCount'];
 
-export interface WatchEntry extends WatchItem {
-  /** Undefined for a stock that is no longer listed. */
-  stock: ScreenerRow | undefined;
+export interface TrackedScore {
   total: number | null;
-  /** Null unless the stock has a score both then and now. */
-  changeSinceAdded: number | null;
+  /** Null unless the stock has a score at both ends of the period. */
+  change: number | null;
 }
 
-export interface WatchlistSummary {
+/** `change` is the change since the stock was added. */
+export interface WatchEntry extends WatchItem, TrackedScore {
+  /** Undefined for a stock that is no longer listed. */
+  stock: ScreenerRow | undefined;
+}
+
+interface ScoreSummary {
   averageTotal: number | null;
   averageChange: number | null;
 }
 
-export const WATCH_SORT_KEYS = ['addedAt', 'total', 'changeSinceAdded'] as const;
+export const WATCH_SORT_KEYS = ['addedAt', 'total', 'change'] as const;
 export type WatchSortKey = (typeof WATCH_SORT_KEYS)[number];
 
 /** An expired item is hidden but stays on the server, so subscribing restores it. */
@@ -38,9 +42,8 @@ export function countDaysLeft(addedAt: number, watchDayCount: number, currentTim
 
 export function createWatchEntry(item: WatchItem, stock: ScreenerRow | undefined): WatchEntry {
   const total = stock?.total ?? null;
-  const changeSinceAdded =
-    total === null || item.scoreAtAdd === null ? null : total - item.scoreAtAdd;
-  return { ...item, stock, total, changeSinceAdded };
+  const change = total === null || item.scoreAtAdd === null ? null : total - item.scoreAtAdd;
+  return { ...item, stock, total, change };
 }
 
 /** Largest first; entries without a value come last. */
@@ -58,9 +61,9 @@ function computeKnownMean(values: (number | null)[]): number | null {
     : knownValues.reduce((sum, value) => sum + value) / knownValues.length;
 }
 
-export function summarizeWatchlist(entries: WatchEntry[]): WatchlistSummary {
+export function summarizeScores(scores: TrackedScore[]): ScoreSummary {
   return {
-    averageTotal: computeKnownMean(entries.map(({ total }) => total)),
-    averageChange: computeKnownMean(entries.map(({ changeSinceAdded }) => changeSinceAdded)),
+    averageTotal: computeKnownMean(scores.map(({ total }) => total)),
+    averageChange: computeKnownMean(scores.map(({ change }) => change)),
   };
 }

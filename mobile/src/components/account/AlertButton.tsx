@@ -9,7 +9,7 @@ import { AlertSheet } from './AlertSheet';
 import { OnlineIconButton } from './OnlineIconButton';
 import { useRequireUser } from './requireUser';
 
-export function AlertButton({ code, name = code }: { code: string; name?: string }): ReactElement {
+export function AlertButton({ code, name }: { code: string; name: string }): ReactElement {
   const { t } = useTranslation('alerts');
   const user = useUser();
   const requireUser = useRequireUser();

@@ -94,4 +94,4 @@ export function DeleteAccountSheet({
   );
 }
 
-const styles = StyleSheet.create({ form: { gap: spacing.md } });
+const styles = StyleSheet.create({ form: { gap: spacing.md, paddingTop: spacing.sm } });

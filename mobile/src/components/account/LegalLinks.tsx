@@ -5,8 +5,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../theme/tokens';
 import { Button } from '../../ui/Button';
+import { Paragraph } from '../../ui/Paragraph';
 import { Sheet } from '../../ui/Sheet';
-import { Text } from '../../ui/Text';
 
 /** The Terms and Privacy buttons, each opening its text in a sheet. */
 export function LegalLinks(): ReactElement {
@@ -26,17 +26,14 @@ function LegalLink({ name }: { name: 'terms' | 'privacy' }): ReactElement {
     <>
       <Button label={title} variant="link" size="small" onPress={() => setIsOpen(true)} />
       <Sheet isOpen={isOpen} title={title} onClose={() => setIsOpen(false)}>
-        {Object.values(sections).map(({ heading, body }) => (
-          <View key={heading} style={styles.section}>
-            <Text accessibilityRole="header" weight="semibold">
-              {heading}
-            </Text>
-            <Text color="secondary">{body}</Text>
-          </View>
-        ))}
+        <View style={styles.sections}>
+          {Object.values(sections).map(({ heading, body }) => (
+            <Paragraph key={heading} title={heading} body={body} />
+          ))}
+        </View>
       </Sheet>
     </>
   );
 }
 
-const styles = StyleSheet.create({ section: { gap: spacing.xs, paddingVertical: spacing.sm } });
+const styles = StyleSheet.create({ sections: { gap: spacing.lg, paddingTop: spacing.sm } });

@@ -16,16 +16,20 @@ export function OnlineIconButton({
   const { t } = useTranslation('account');
   if (useIsOnline()) return <IconButton {...buttonProps} />;
   return (
-    <Pressable accessible={false} focusable={false} onPress={() => showToast(offlineMessage)}>
-      <View style={styles.passThrough}>
-        <IconButton
-          {...buttonProps}
-          isDisabled
-          accessibilityLabel={t('unavailableOffline', { label: buttonProps.accessibilityLabel })}
-        />
-      </View>
-    </Pressable>
+    <View>
+      <IconButton
+        {...buttonProps}
+        isDisabled
+        accessibilityLabel={t('unavailableOffline', { label: buttonProps.accessibilityLabel })}
+      />
+      {/* A disabled button takes no taps. A screen reader gets the reason from its label instead. */}
+      <Pressable
+        aria-hidden
+        accessible={false}
+        onPress={() => showToast(offlineMessage)}
+        style={StyleSheet.absoluteFill}
+        testID={`${buttonProps.accessibilityLabel} overlay`}
+      />
+    </View>
   );
 }
-
-const styles = StyleSheet.create({ passThrough: { pointerEvents: 'none' } });

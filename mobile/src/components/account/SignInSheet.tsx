@@ -15,6 +15,7 @@ import { Button } from '../../ui/Button';
 import { Sheet } from '../../ui/Sheet';
 import { EmailField, PasswordField } from './CredentialFields';
 import { FormError } from './FormError';
+import { LegalLinks } from './LegalLinks';
 import { OfflineNotice } from './OfflineNotice';
 import type { SignInReason } from './requireUser';
 import { applySignInTimeout, useAuthRequest } from './useAuthRequest';
@@ -144,6 +145,7 @@ export function SignInSheet({ reason, onClose }: SignInSheetProps): ReactElement
               onPress={() => switchMode('signIn')}
             />
           )}
+          {mode === 'createAccount' && <LegalLinks />}
         </View>
       </View>
     </Sheet>
@@ -151,6 +153,6 @@ export function SignInSheet({ reason, onClose }: SignInSheetProps): ReactElement
 }
 
 const styles = StyleSheet.create({
-  form: { gap: spacing.md },
+  form: { gap: spacing.md, paddingTop: spacing.sm },
   links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-around' },
 });

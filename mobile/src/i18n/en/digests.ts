@@ -6,6 +6,9 @@ export const digests = {
   errorTitle: 'Couldn’t load your digests',
   reportErrorTitle: 'Couldn’t load this report',
   counts: '{{upCount}} up · {{downCount}} down · {{flatCount}} unchanged',
+  week: '{{startDate}} – {{endDate}}',
+  stockCount: 'Stocks',
+  weekChange: 'On the week',
   marketOnly: 'The market’s week',
   open: 'Report for {{week}}',
   empty: {

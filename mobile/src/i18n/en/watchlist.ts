@@ -17,10 +17,12 @@ export const watchlist = {
   empty: {
     title: 'Star a stock to watch it.',
     message: 'You’ll see how its score moves from the day you add it.',
+    hiddenMessage:
+      'Your earlier stocks are hidden, not deleted. Star them again, or get them back with PRO.',
     action: 'Find a stock',
   },
   summary: { count: 'Watching', averageTotal: 'Average score', averageChange: 'Since added' },
-  sort: { label: 'Sort by', addedAt: 'Newest', total: 'Score', changeSinceAdded: 'Change' },
+  sort: { label: 'Sort by', addedAt: 'Newest', total: 'Score', change: 'Change' },
   edit: 'Edit',
   done: 'Done',
   addedAt: 'Added at {{total}}',

@@ -7,6 +7,9 @@ export const digests: typeof english = {
   errorTitle: '주간 요약을 불러오지 못했어요',
   reportErrorTitle: '리포트를 불러오지 못했어요',
   counts: '상승 {{upCount}} · 하락 {{downCount}} · 보합 {{flatCount}}',
+  week: '{{startDate}} – {{endDate}}',
+  stockCount: '종목 수',
+  weekChange: '주간 변화',
   marketOnly: '한 주의 시장',
   open: '{{week}} 리포트',
   empty: {

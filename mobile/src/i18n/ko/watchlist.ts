@@ -19,10 +19,12 @@ export const watchlist: typeof english = {
   empty: {
     title: '별을 눌러 관심 종목을 담아 보세요.',
     message: '담은 날부터 점수가 얼마나 바뀌었는지 보여 드려요.',
+    hiddenMessage:
+      '예전에 담은 종목은 숨겨졌을 뿐 그대로 있어요. 다시 담거나 PRO로 되살릴 수 있어요.',
     action: '종목 찾기',
   },
   summary: { count: '담은 종목', averageTotal: '평균 점수', averageChange: '담은 뒤 변화' },
-  sort: { label: '정렬', addedAt: '최근순', total: '점수순', changeSinceAdded: '변화순' },
+  sort: { label: '정렬', addedAt: '최근순', total: '점수순', change: '변화순' },
   edit: '편집',
   done: '완료',
   addedAt: '담을 때 {{total}}점',

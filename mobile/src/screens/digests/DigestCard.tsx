@@ -20,7 +20,7 @@ export const DigestCard = memo(function DigestCard({ digest }: { digest: Digest 
   const { formatDate, getName } = useFormat();
   const navigation = useAppNavigation();
   const { weekOf, endDate, items } = digest;
-  const week = `${formatDate(weekOf)} – ${formatDate(endDate)}`;
+  const week = t('week', { startDate: formatDate(weekOf), endDate: formatDate(endDate) });
   const upCount = items.filter(({ from, to }) => to > from).length;
   const downCount = items.filter(({ from, to }) => to < from).length;
   const summary =

@@ -1,7 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import type { IsoDate } from '@yukgak/domain/dates';
 import Newspaper from 'lucide-react-native/icons/newspaper';
-import { parser } from 'markdown-to-jsx/native';
 import { useMemo } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -18,17 +17,10 @@ import { Skeleton } from '../../ui/Skeleton';
 import { SkeletonGroup } from '../../ui/SkeletonGroup';
 import { useContentPadding } from '../../ui/useContentPadding';
 import { useRefreshControl } from '../../ui/useRefreshControl';
-import { MarkdownBlock } from './MarkdownBlock';
+import { ReportHeading } from './ReportHeading';
+import { buildReportRows } from './reportRows';
+import { ReportRowView } from './ReportRowView';
 
-// A report quotes company names and filing titles, which must never turn into markup or links.
-const PARSER_OPTIONS = {
-  forceBlock: true,
-  disableParsingRawHTML: true,
-  disableAutoLink: true,
-  disableFrontmatter: true,
-};
-
-/** Each Markdown block is a list item, so a report on hundreds of stocks renders only what is visible. */
 export function Report({ uid, weekOf }: { uid: string; weekOf: IsoDate }): ReactElement {
   const { t } = useTranslation('digests');
   const { localize } = useFormat();
@@ -36,20 +28,18 @@ export function Report({ uid, weekOf }: { uid: string; weekOf: IsoDate }): React
   const query = useGetDigestQuery({ uid, weekOf });
   const digest = query.currentData;
   const markdown = digest ? localize(digest.reportMd, digest.reportMdKo) : null;
-  const blocks = useMemo(
-    () => (markdown === null ? [] : parser(markdown, PARSER_OPTIONS)),
-    [markdown],
-  );
+  const rows = useMemo(() => (markdown === null ? [] : buildReportRows(markdown)), [markdown]);
 
   return (
     <>
       <OfflineBanner query={query} />
       <FlashList
-        data={blocks}
-        getItemType={({ type }) => type}
-        renderItem={({ item }) => <MarkdownBlock node={item} />}
+        data={rows}
+        getItemType={({ kind }) => kind}
+        renderItem={({ item }) => <ReportRowView row={item} />}
         contentContainerStyle={useContentPadding()}
         refreshControl={useRefreshControl(query.refetch)}
+        ListHeaderComponent={digest && <ReportHeading digest={digest} />}
         ListEmptyComponent={
           <QueryView query={query} skeleton={<ReportSkeleton />} errorTitle={t('reportErrorTitle')}>
             {() => (

@@ -42,7 +42,7 @@ export const WatchRow = memo(function WatchRow({
   const openStock = useOpenStock();
   const unwatchStock = useUnwatchStock();
   const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
-  const { code, addedAt, scoreAtAdd, total, changeSinceAdded } = entry;
+  const { code, addedAt, scoreAtAdd, total, change } = entry;
   const daysLeft = useClockValue((currentTime) =>
     watchDayCount === null ? null : countDaysLeft(addedAt, watchDayCount, currentTime),
   );
@@ -64,7 +64,7 @@ export const WatchRow = memo(function WatchRow({
     <View style={styles.row}>
       <Card
         accessibilityLabel={describeStock(
-          { ...stock, total, delta: changeSinceAdded },
+          { ...stock, total, delta: change },
           unscoredText,
           addedText,
           daysLeftText,
@@ -92,7 +92,7 @@ export const WatchRow = memo(function WatchRow({
         {!isEditing && total !== null && <ScoreSparkline code={code} width={isNarrow ? 40 : 60} />}
         <View style={styles.figures}>
           <ScoreText total={total} size={24} />
-          <ChangeText value={changeSinceAdded} />
+          <ChangeText value={change} />
         </View>
       </Card>
       {isEditing && (

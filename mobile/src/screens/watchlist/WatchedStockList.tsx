@@ -9,6 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useAppNavigation } from '../../app/routes';
+import { ScoreSummaryTiles } from '../../components/account/ScoreSummaryTiles';
 import { LockedRow } from '../../components/LockedRow';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { QueryView } from '../../components/QueryView';
@@ -22,7 +23,6 @@ import { useContentPadding } from '../../ui/useContentPadding';
 import { useRefreshControl } from '../../ui/useRefreshControl';
 import { ProLinks } from './ProLinks';
 import { WatchlistToolbar } from './WatchlistToolbar';
-import { WatchlistSummary } from './WatchlistSummary';
 import { WatchRow } from './WatchRow';
 
 export function WatchedStockList({ uid }: { uid: string }): ReactElement {
@@ -67,7 +67,11 @@ export function WatchedStockList({ uid }: { uid: string }): ReactElement {
         ListHeaderComponent={
           hasEntries ? (
             <>
-              <WatchlistSummary entries={entries} />
+              <ScoreSummaryTiles
+                scores={entries}
+                countLabel={t('summary.count')}
+                changeLabel={t('summary.averageChange')}
+              />
               {areLinksFirst && <ProLinks />}
               <WatchlistToolbar
                 sortKey={sortKey}
@@ -88,7 +92,7 @@ export function WatchedStockList({ uid }: { uid: string }): ReactElement {
               <EmptyState
                 icon={Star}
                 title={t('empty.title')}
-                message={t('empty.message')}
+                message={t(hiddenCount > 0 ? 'empty.hiddenMessage' : 'empty.message')}
                 action={{ label: t('empty.action'), onPress: () => navigation.navigate('Search') }}
               />
             )}

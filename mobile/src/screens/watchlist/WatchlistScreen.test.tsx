@@ -12,6 +12,7 @@ import { PRO_ENTITLEMENT } from '../../testing/fakeBilling';
 import { pressButton } from '../../testing/interactions';
 import { advanceTime, renderScreen } from '../../testing/renderApp';
 import { buildWatchDocument, USER_PATH } from '../../testing/userDocuments';
+import { getColors } from '../../theme/colors';
 
 const CODE = '000001';
 const WATCH_PATH = `${USER_PATH}/watch/${CODE}`;
@@ -327,6 +328,22 @@ describe('Inbox and reports', () => {
     expect(screen.getByRole('button', { name: 'Inbox' })).toBeOnTheScreen();
   });
 
+  test.each([
+    [null, [{ title: 'Title', body: 'Body', link: `yukgak://stock/${CODE}` }]],
+    ['push-token', []],
+  ])(
+    'with the token %s, a refresh that finds a notification displays %j',
+    async (token, expectedMessages) => {
+      const { connectivity, database, push } = await renderScreen('Watchlist', { user: TEST_USER });
+      jest.spyOn(push, 'getToken').mockResolvedValue(token);
+      database.documents.set(`${USER_PATH}/notifications/KR_${SCORE_DATE}`, NOTIFICATION);
+      act(() => connectivity.setIsOnline(false));
+      act(() => connectivity.setIsOnline(true));
+      await advanceTime();
+      expect(push.displayedMessages).toEqual(expectedMessages);
+    },
+  );
+
   test('a notification names the cause and opens the stock', async () => {
     const { navigation } = await renderScreen('Inbox', INBOX);
     await pressButton(/^Hanul, score 85, down 7, .* · The price moved$/);
@@ -362,10 +379,22 @@ describe('Inbox and reports', () => {
     ['https://filings.example/1', 'Document'],
     ['tel:0000', 'Report'],
   ])('a report link to %s leads to %s', async (url, expectedRouteName) => {
-    const { navigation } = await renderReport(`See [Target](${url})`);
-    fireEvent.press(screen.getByText(/Target/));
+    const { navigation } = await renderReport(`- See [Target](${url})`);
+    fireEvent.press(screen.getByText('Target'));
     await advanceTime();
     expect(navigation.getCurrentRoute()?.name).toBe(expectedRouteName);
+  });
+
+  test('a report shows an escaped name inside a link literally', async () => {
+    await renderReport(String.raw`### [\[x\]\(y\) \*KT\&G\*](yukgak://stock/033780)`);
+    expect(screen.getByRole('link', { name: '[x](y) *KT&G*' })).toBeOnTheScreen();
+  });
+
+  test('a report colours its changes by the colour mode', async () => {
+    await renderReport('## Week\n\n- Close ▲3.2%, flow ▼₩1.2T');
+    const { up, down } = getColors('light', 'kr');
+    expect(screen.getByText('▲3.2%')).toHaveStyle({ color: up });
+    expect(screen.getByText('▼₩1.2T')).toHaveStyle({ color: down });
   });
 
   test('a week without a report says so', async () => {

@@ -8,6 +8,8 @@ jest.mock('@notifee/react-native', () => jest.requireActual('@notifee/react-nati
 const LINK = 'yukgak://stock/005930';
 
 describe('createNotifeePush', () => {
+  beforeEach(() => jest.mocked(notifee.getInitialNotification).mockResolvedValue(null));
+
   test('displays markup in a name as text, with the link for a tap', async () => {
     await createNotifeePush().displayNotification(
       { title: 'KT&G <b>', body: 'Body', link: LINK },
@@ -20,13 +22,21 @@ describe('createNotifeePush', () => {
   });
 
   test('reports a tap and ignores a dismissal', async () => {
-    jest.mocked(notifee.getInitialNotification).mockResolvedValue(null);
     const listener = jest.fn();
     createNotifeePush().onNotificationPress(listener);
     const handleEvent = jest.mocked(notifee.onBackgroundEvent).mock.lastCall?.[0];
     const detail = { notification: { data: { link: LINK } } };
     await handleEvent?.({ type: EventType.DISMISSED, detail });
     await handleEvent?.({ type: EventType.PRESS, detail });
+    expect(listener.mock.calls).toEqual([[LINK]]);
+  });
+
+  test('keeps a tap that arrives before the app listens', () => {
+    const push = createNotifeePush();
+    const handleEvent = jest.mocked(notifee.onForegroundEvent).mock.lastCall?.[0];
+    handleEvent?.({ type: EventType.PRESS, detail: { notification: { data: { link: LINK } } } });
+    const listener = jest.fn();
+    push.onNotificationPress(listener);
     expect(listener.mock.calls).toEqual([[LINK]]);
   });
 

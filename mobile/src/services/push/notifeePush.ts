@@ -14,19 +14,27 @@ function toPermission({ authorizationStatus }: NotificationSettings): PushPermis
 /** Displays local notifications. A push vendor would supply the token and emit to `messages`. */
 export function createNotifeePush(): PushService {
   const messages = createEmitter<PushMessage>();
-  const presses = createEmitter<string>();
+  let pressListener: ((link: string) => void) | null = null;
+  // The tap that launches the app is reported before the navigator exists.
+  let undeliveredLink: string | null = null;
 
   function reportPress(notification: Notification | undefined): void {
     const link = notification?.data?.link;
-    if (typeof link === 'string') presses.emit(link);
+    if (typeof link !== 'string') return;
+    if (pressListener) pressListener(link);
+    else undeliveredLink = link;
   }
 
   async function handleEvent({ type, detail }: Event): Promise<void> {
     if (type === EventType.PRESS) reportPress(detail.notification);
   }
 
-  // Notifee requires the background handler to be registered at startup, outside any component.
   notifee.onBackgroundEvent(handleEvent);
+  notifee.onForegroundEvent(handleEvent);
+  // iOS reports the launching notification as a foreground event instead.
+  if (Platform.OS === 'android') {
+    void notifee.getInitialNotification().then((initial) => reportPress(initial?.notification));
+  }
 
   return {
     getPermission: async () => toPermission(await notifee.getNotificationSettings()),
@@ -45,15 +53,11 @@ export function createNotifeePush(): PushService {
     },
     clearNotifications: () => notifee.cancelAllNotifications(),
     onNotificationPress(listener) {
-      const unsubscribeFromPresses = presses.subscribe(listener);
-      const unsubscribeFromEvents = notifee.onForegroundEvent(handleEvent);
-      // iOS reports the launching notification as a foreground event instead.
-      if (Platform.OS === 'android') {
-        void notifee.getInitialNotification().then((initial) => reportPress(initial?.notification));
-      }
+      pressListener = listener;
+      if (undeliveredLink !== null) listener(undeliveredLink);
+      undeliveredLink = null;
       return () => {
-        unsubscribeFromPresses();
-        unsubscribeFromEvents();
+        pressListener = null;
       };
     },
   };

@@ -1,26 +1,37 @@
 import { formatNumber } from '@yukgak/domain/format';
-import { summarizeWatchlist } from '@yukgak/domain/watchlist';
-import type { WatchEntry } from '@yukgak/domain/watchlist';
+import { summarizeScores } from '@yukgak/domain/watchlist';
+import type { TrackedScore } from '@yukgak/domain/watchlist';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ChangeText } from '../../components/ChangeText';
 import { spacing } from '../../theme/tokens';
 import { StatTile } from '../../ui/StatTile';
+import { ChangeText } from '../ChangeText';
 
-export function WatchlistSummary({ entries }: { entries: WatchEntry[] }): ReactElement {
+interface ScoreSummaryTilesProps {
+  scores: TrackedScore[];
+  countLabel: string;
+  changeLabel: string;
+}
+
+/** The count, the average score and the average change of a group of stocks. */
+export function ScoreSummaryTiles({
+  scores,
+  countLabel,
+  changeLabel,
+}: ScoreSummaryTilesProps): ReactElement {
   const { t } = useTranslation('watchlist');
-  const { averageTotal, averageChange } = summarizeWatchlist(entries);
+  const { averageTotal, averageChange } = summarizeScores(scores);
   return (
     <View style={styles.tiles}>
-      <StatTile label={t('summary.count')} value={formatNumber(entries.length)} />
+      <StatTile label={countLabel} value={formatNumber(scores.length)} />
       <StatTile
         label={t('summary.averageTotal')}
         value={averageTotal === null ? '–' : formatNumber(averageTotal, { fractionDigits: 1 })}
       />
       <StatTile
-        label={t('summary.averageChange')}
+        label={changeLabel}
         value={
           averageChange === null ? (
             '–'
