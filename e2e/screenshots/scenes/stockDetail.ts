@@ -6,8 +6,16 @@ import { expect, FAILED_REQUEST_ERROR } from '../../support/fixtures';
 import { test } from '../../support/sceneFixtures';
 import { signIn } from '../../support/signIn';
 
+/** `scrollIntoView` would also scroll the page, and push the header out of the picture. */
 async function scrollToTop(locator: Locator): Promise<void> {
-  await locator.evaluate((element) => element.scrollIntoView());
+  await locator.evaluate((element) => {
+    let scroller = element.parentElement;
+    while (scroller && getComputedStyle(scroller).overflowY !== 'auto')
+      scroller = scroller.parentElement;
+    if (scroller)
+      scroller.scrollTop +=
+        element.getBoundingClientRect().top - scroller.getBoundingClientRect().top;
+  });
 }
 
 /** The best-ranked card whose score changed, so that the page has every section. */
@@ -54,6 +62,7 @@ test('stock detail as PRO', async ({ page, backend, text, captureScene }) => {
   await expect(page.getByRole('slider')).toBeVisible();
   await scrollToTop(page.getByRole('radiogroup', { name: text.stockDetail.history.period }));
   await captureScene('stock-detail-pro-history');
+  await expect(page.getByRole('progressbar')).toHaveCount(0);
   await scrollToTop(page.getByRole('heading', { name: text.stockDetail.flow.title }));
   await captureScene('stock-detail-pro-flow');
 });

@@ -25,24 +25,20 @@ export const FilingRow = memo(function FilingRow({
   const { t } = useTranslation(['filings', 'stock']);
   const { localize, formatDate } = useFormat();
   const companyName = localize(filing.corpName, filing.corpNameKo);
+  const date = formatDate(filing.date, 'long');
   const typeName = t('stock:filingTypes', { returnObjects: true })[filing.type];
   const typeLabel = filing.isAmendment ? t('amendedType', { typeName }) : typeName;
   return (
     <DocumentRow
       url={filing.url}
       title={filing.title}
-      accessibilityLabel={[
-        companyName,
-        typeLabel,
-        filing.title,
-        formatDate(filing.date, 'long'),
-      ].join(', ')}
+      accessibilityLabel={[companyName, typeLabel, filing.title, date].join(', ')}
       hasDivider={hasDivider}
       testID="filing-row"
     >
       <View style={styles.heading}>
         <Text weight="semibold" numberOfLines={1} style={styles.name}>
-          {heading === 'company' ? companyName : formatDate(filing.date)}
+          {heading === 'company' ? companyName : date}
         </Text>
         <Badge label={typeLabel} />
       </View>

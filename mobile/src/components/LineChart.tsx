@@ -9,13 +9,15 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { spacing } from '../theme/tokens';
 import { playSelectionHaptic } from '../ui/haptics';
 import { Text } from '../ui/Text';
-import { getNearestIndex } from './chartGeometry';
+import { getChartX, getNearestIndex } from './chartGeometry';
+import type { ChartFrame } from './chartGeometry';
 import { LineChartPlot } from './LineChartPlot';
 import type { LineChartPlotProps } from './LineChartPlot';
 
 const PLOT_INSET = 7;
 /** Points of travel that decide between a horizontal scrub and the parent's vertical scroll. */
 const DIRECTION_THRESHOLD = 8;
+const MIDDLE_LABEL_MINIMUM_DATE_COUNT = 5;
 const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 interface LineChartProps extends LineChartPlotProps {
@@ -86,11 +88,7 @@ export function LineChart({
             {width > 0 && <LineChartPlot {...plotProps} frame={frame} />}
           </View>
         </GestureDetector>
-        <View aria-hidden style={styles.dateAxis}>
-          {getAxisDates(dates).map((date) => (
-            <AxisLabel key={date} label={formatDate(date, 'en', 'numeric')} />
-          ))}
-        </View>
+        <DateAxis dates={dates} frame={frame} />
       </View>
       <View aria-hidden style={[styles.valueAxis, { height }]}>
         {[maximum, (minimum + maximum) / 2, minimum].map((value) => (
@@ -101,10 +99,30 @@ export function LineChart({
   );
 }
 
-/** Newest first, so that a single date sits under its point at the trailing edge. */
-function getAxisDates(dates: readonly IsoDate[]): IsoDate[] {
-  const middleDate = dates.length > 4 ? dates[Math.floor(dates.length / 2)] : undefined;
-  return [...new Set([dates.at(-1), middleDate, dates[0]])].filter((date) => date !== undefined);
+/** Labels the first and last dates and, under its own point, the middle one. */
+function DateAxis({
+  dates,
+  frame,
+}: {
+  dates: readonly IsoDate[];
+  frame: ChartFrame;
+}): ReactElement {
+  const middleIndex = Math.floor(dates.length / 2);
+  const middleOffset = getChartX(middleIndex, dates.length, frame) - frame.width / 2;
+  const renderLabel = (date: IsoDate | undefined): ReactElement => (
+    <AxisLabel label={date ? formatDate(date, 'en', 'numeric') : ''} />
+  );
+  return (
+    <View aria-hidden style={styles.dateAxis}>
+      {renderLabel(dates.length > 1 ? dates[0] : undefined)}
+      {dates.length >= MIDDLE_LABEL_MINIMUM_DATE_COUNT && (
+        <View style={[styles.middleDate, { transform: [{ translateX: middleOffset }] }]}>
+          {renderLabel(dates[middleIndex])}
+        </View>
+      )}
+      {renderLabel(dates.at(-1))}
+    </View>
+  );
 }
 
 function AxisLabel({ label }: { label: string }): ReactElement {
@@ -118,6 +136,7 @@ function AxisLabel({ label }: { label: string }): ReactElement {
 const styles = StyleSheet.create({
   chart: { flexDirection: 'row', gap: spacing.xs },
   plotColumn: { flex: 1, gap: spacing.xs },
-  dateAxis: { flexDirection: 'row-reverse', justifyContent: 'space-between' },
+  dateAxis: { flexDirection: 'row', justifyContent: 'space-between' },
+  middleDate: { position: 'absolute', left: '25%', right: '25%', alignItems: 'center' },
   valueAxis: { alignItems: 'flex-end', justifyContent: 'space-between' },
 });

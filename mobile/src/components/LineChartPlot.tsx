@@ -89,7 +89,7 @@ export function LineChartPlot({
               key={index}
               cx={point.x}
               cy={point.y}
-              r={2.25}
+              r={2}
               fill={colors.surface1}
               stroke={color}
             />

@@ -2,36 +2,27 @@ import type { ScreenerRow } from './documents/screener';
 import type { Stock } from './documents/stocks';
 
 export interface IndustryPeers {
-  /** The industry's highest scores, without the stock itself. */
+  /** The highest totals, without the stock itself. */
   rows: ScreenerRow[];
   /** The stock's position by total, where equal totals share one; null when it has no score. */
   position: number | null;
-  /** Scored stocks in the industry, the stock included. */
-  scoredCount: number;
+  /** The stocks that `position` is counted among. */
+  stockCount: number;
 }
 
-/** Pool stocks are listed first, because they are the ones that the industry is measured against. */
-function comparePeers(first: ScreenerRow, second: ScreenerRow): number {
-  return (
-    Number(second.isInPool) - Number(first.isInPool) || (second.total ?? 0) - (first.total ?? 0)
-  );
-}
-
+/** A stock's peers are the pool stocks of its industry, which its valuation is ranked against. */
 export function findIndustryPeers(
   screenerRows: readonly ScreenerRow[],
   { code, industryId }: Pick<Stock, 'code' | 'industryId'>,
-  peerCount: number,
+  maximumRowCount: number,
 ): IndustryPeers {
-  const members = screenerRows.filter(
-    (row) => industryId !== null && row.industryId === industryId && row.total !== null,
-  );
-  const total = members.find((row) => row.code === code)?.total ?? null;
+  const total = screenerRows.find((row) => row.code === code)?.total ?? null;
+  const peers = screenerRows
+    .filter((row) => row.isInPool && row.industryId === industryId && row.code !== code)
+    .sort((first, second) => (second.total ?? 0) - (first.total ?? 0));
   return {
-    rows: members
-      .filter((row) => row.code !== code)
-      .sort(comparePeers)
-      .slice(0, peerCount),
-    position: total === null ? null : 1 + members.filter((row) => (row.total ?? 0) > total).length,
-    scoredCount: members.length,
+    rows: peers.slice(0, maximumRowCount),
+    position: total === null ? null : 1 + peers.filter((row) => (row.total ?? 0) > total).length,
+    stockCount: peers.length + 1,
   };
 }

@@ -72,7 +72,7 @@ export const stockDetail = {
     summary:
       'Score and price chart. The score went from {{firstTotal}} on {{firstDate}} to {{lastTotal}} on {{lastDate}}.',
     daySummary: '{{date}}, score {{total}}, close {{close}}',
-    hint: 'Drag across the chart to compare an earlier day with the latest.',
+    hint: 'Drag across the chart to compare days.',
     backfilled: 'Scored later, from the facts known on that day',
     startsOn: 'Scores are kept from {{date}}.',
     notScored: 'This stock had no score on that day.',
@@ -106,7 +106,7 @@ export const stockDetail = {
   peers: {
     title: 'Industry peers',
     position: '#{{position}} of {{stockCount}} in {{industry}}',
-    empty: 'No other stock in this industry has a score.',
+    empty: 'No other stock in this industry is ranked.',
     compare: 'Compare side by side',
     errorTitle: 'Couldn’t load the peers',
   },

@@ -72,7 +72,7 @@ export const stockDetail: typeof english = {
     summary:
       '점수와 주가 차트. 점수는 {{firstDate}} {{firstTotal}}점, {{lastDate}} {{lastTotal}}점이에요.',
     daySummary: '{{date}}, {{total}}점, 종가 {{close}}',
-    hint: '차트를 좌우로 밀면 지난 날과 최근 점수를 비교할 수 있어요.',
+    hint: '차트를 좌우로 밀어 지난 점수와 비교해 보세요.',
     backfilled: '그날까지 공개된 정보로 나중에 계산한 점수',
     startsOn: '점수는 {{date}}부터 기록했어요.',
     notScored: '이날은 점수가 없어요.',
@@ -106,7 +106,7 @@ export const stockDetail: typeof english = {
   peers: {
     title: '같은 업종',
     position: '{{industry}} {{stockCount}}종목 중 {{position}}위',
-    empty: '이 업종에는 점수가 있는 다른 종목이 없어요.',
+    empty: '이 업종에는 순위에 든 다른 종목이 없어요.',
     compare: '나란히 비교하기',
     errorTitle: '같은 업종 종목을 불러오지 못했어요',
   },

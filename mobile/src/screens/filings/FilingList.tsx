@@ -17,6 +17,7 @@ import { useFormat } from '../../components/useFormat';
 import { useFilingStartDate, useGetFilingsInfiniteQuery } from '../../store/filings';
 import type { FilingScope } from '../../store/queries/filings';
 import { useLimits, useUser } from '../../store/sessionHooks';
+import { useToday } from '../../store/useToday';
 import { spacing } from '../../theme/tokens';
 import type { Action } from '../../ui/action';
 import { Banner } from '../../ui/Banner';
@@ -45,7 +46,14 @@ function insertDateHeadings(filings: Filing[]): ListItem[] {
 
 function DateHeading({ date }: { date: IsoDate }): ReactElement {
   const { formatDate } = useFormat();
-  return <SectionLabel label={formatDate(date, 'weekday')} isCompact style={styles.heading} />;
+  const isThisYear = useToday().startsWith(date.slice(0, 4));
+  return (
+    <SectionLabel
+      label={formatDate(date, isThisYear ? 'weekday' : 'long')}
+      isCompact
+      style={styles.heading}
+    />
+  );
 }
 
 function renderItem({ item }: { item: ListItem }): ReactElement {

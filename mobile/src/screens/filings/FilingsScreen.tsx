@@ -74,5 +74,5 @@ export function FilingsScreen({ route, navigation }: ScreenProps<'Filings'>): Re
 }
 
 const styles = StyleSheet.create({
-  scope: { paddingHorizontal: SCREEN_PADDING, paddingBottom: spacing.xs },
+  scope: { paddingHorizontal: SCREEN_PADDING, paddingVertical: spacing.xs },
 });

@@ -12,14 +12,13 @@ import { Fragment } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ChangeText } from '../../components/ChangeText';
 import { useFormat } from '../../components/useFormat';
 import { useOpenDocument } from '../../components/useOpenDocument';
 import { Card } from '../../ui/Card';
 import { Divider } from '../../ui/Divider';
-import { ListRow } from '../../ui/ListRow';
 import { SectionLabel } from '../../ui/SectionLabel';
 import { Text } from '../../ui/Text';
+import { PointsRow } from './PointsRow';
 import { SectionNote } from './SectionNote';
 
 const LISTED_CONTRIBUTION_COUNT = 3;
@@ -74,10 +73,10 @@ export function ChangeSection({
           {remainder !== 0 && (
             <>
               <Divider />
-              <ListRow
+              <PointsRow
                 icon={Ellipsis}
                 title={t(hasUnlistedParts ? 'change.remainder' : 'change.rounding')}
-                trailing={<PointChange hundredths={remainder} />}
+                hundredths={remainder}
               />
             </>
           )}
@@ -97,16 +96,12 @@ function ContributionRow({ contribution }: { contribution: PartContribution }): 
     : t(`stock:causes.${cause}`);
   const url = report?.url;
   return (
-    <ListRow
+    <PointsRow
       icon={CAUSE_ICONS[cause]}
       title={t(`stock:parts.${part}`)}
       subtitle={subtitle}
-      trailing={<PointChange hundredths={hundredths} />}
+      hundredths={hundredths}
       onPress={url ? () => openDocument({ url, title: subtitle }) : undefined}
     />
   );
-}
-
-function PointChange({ hundredths }: { hundredths: number }): ReactElement {
-  return <ChangeText value={hundredths / 100} fractionDigits={2} size={14} />;
 }

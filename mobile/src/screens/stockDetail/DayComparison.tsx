@@ -97,5 +97,5 @@ const useStyles = createUseStyles(({ textScale }) => ({
   table: { gap: spacing.sm },
   row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end' },
   label: { flex: 1 },
-  cell: { minWidth: 46 * textScale },
+  cell: { minWidth: 50 * textScale },
 }));

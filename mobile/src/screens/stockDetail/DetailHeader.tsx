@@ -61,7 +61,7 @@ export function DetailHeader({ preview, stock, isTitleVisible }: DetailHeaderPro
           <IconButton icon={ShareIcon} accessibilityLabel={t('share.label')} onPress={shareStock} />
         </>
       )}
-      <AlertButton code={code} />
+      <AlertButton code={code} name={name} />
       <WatchButton code={code} />
     </>
   );

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAppNavigation } from '../../app/routes';
-import { DocumentListSkeleton } from '../../components/DocumentListSkeleton';
 import { FilingRow } from '../../components/FilingRow';
 import { QueryView } from '../../components/QueryView';
 import { useFilingStartDate } from '../../store/filings';
@@ -12,6 +11,7 @@ import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { SectionLabel } from '../../ui/SectionLabel';
 import { SectionNote } from './SectionNote';
+import { SectionSkeleton } from './SectionSkeleton';
 
 export function FilingsSection({ code }: { code: string }): ReactElement {
   const { t } = useTranslation(['stockDetail', 'filings', 'common']);
@@ -41,11 +41,7 @@ export function FilingsSection({ code }: { code: string }): ReactElement {
           />
         }
       />
-      <QueryView
-        query={query}
-        skeleton={<DocumentListSkeleton rowCount={2} />}
-        errorTitle={t('filings:errorTitle')}
-      >
+      <QueryView query={query} skeleton={<SectionSkeleton />} errorTitle={t('filings:errorTitle')}>
         {(filings) =>
           filings.length === 0 ? (
             <SectionNote message={emptyMessage} />

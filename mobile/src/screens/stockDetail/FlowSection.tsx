@@ -6,7 +6,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { DocumentListSkeleton } from '../../components/DocumentListSkeleton';
 import { FlowPeriodControl } from '../../components/FlowPeriodControl';
 import { InvestorFlowBars } from '../../components/InvestorFlowBars';
 import { LockedRow } from '../../components/LockedRow';
@@ -20,6 +19,7 @@ import { Card } from '../../ui/Card';
 import { SectionLabel } from '../../ui/SectionLabel';
 import { Text } from '../../ui/Text';
 import { SectionNote } from './SectionNote';
+import { SectionSkeleton } from './SectionSkeleton';
 
 const DEFAULT_PERIOD: FlowPeriod = 5;
 
@@ -31,11 +31,7 @@ export function FlowSection({ code }: { code: string }): ReactElement {
     <>
       <SectionLabel label={t('flow.title')} />
       {hasStockFlow ? (
-        <QueryView
-          query={query}
-          skeleton={<DocumentListSkeleton rowCount={3} />}
-          errorTitle={t('flow.errorTitle')}
-        >
+        <QueryView query={query} skeleton={<SectionSkeleton />} errorTitle={t('flow.errorTitle')}>
           {(flows) => <FlowCard flows={flows} />}
         </QueryView>
       ) : (

@@ -12,23 +12,19 @@ import { Text } from '../../ui/Text';
 export function KeyFiguresSection({ stock }: { stock: StockDocument }): ReactElement | null {
   const { t } = useTranslation('stockDetail');
   const { formatKeyFigure } = useFigureFormat();
-  if (KEY_FIGURE_IDS.every((figureId) => stock.keyFigures[figureId] === null)) return null;
+  const figureIds = KEY_FIGURE_IDS.filter((figureId) => stock.keyFigures[figureId] !== null);
+  if (figureIds.length === 0) return null;
 
   return (
     <>
       <SectionLabel label={t('figures.title')} />
       <Card style={styles.grid}>
-        {KEY_FIGURE_IDS.map((figureId) => (
+        {figureIds.map((figureId) => (
           <View key={figureId} accessible style={styles.cell}>
             <Text size={12} color="muted">
               {t(`figures.${figureId}`)}
             </Text>
-            <Text
-              size={15}
-              weight="semibold"
-              color={stock.keyFigures[figureId] === null ? 'muted' : 'text'}
-              mono
-            >
+            <Text size={15} weight="semibold" mono>
               {formatKeyFigure(figureId, stock)}
             </Text>
           </View>

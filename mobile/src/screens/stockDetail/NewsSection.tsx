@@ -3,7 +3,6 @@ import type { NewsItem } from '@yukgak/domain/documents/feeds';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DocumentListSkeleton } from '../../components/DocumentListSkeleton';
 import { DocumentRow } from '../../components/DocumentRow';
 import { QueryView } from '../../components/QueryView';
 import { useFormat } from '../../components/useFormat';
@@ -12,6 +11,7 @@ import { Card } from '../../ui/Card';
 import { SectionLabel } from '../../ui/SectionLabel';
 import { Text } from '../../ui/Text';
 import { SectionNote } from './SectionNote';
+import { SectionSkeleton } from './SectionSkeleton';
 
 export function NewsSection({ code }: { code: string }): ReactElement {
   const { t } = useTranslation('stockDetail');
@@ -19,11 +19,7 @@ export function NewsSection({ code }: { code: string }): ReactElement {
   return (
     <>
       <SectionLabel label={t('news.title')} />
-      <QueryView
-        query={query}
-        skeleton={<DocumentListSkeleton rowCount={2} />}
-        errorTitle={t('news.errorTitle')}
-      >
+      <QueryView query={query} skeleton={<SectionSkeleton />} errorTitle={t('news.errorTitle')}>
         {(newsItems) =>
           newsItems.length === 0 ? (
             <SectionNote message={t('news.empty')} />
@@ -53,7 +49,7 @@ function NewsRow({
 }): ReactElement {
   const { formatDate } = useFormat();
   const { url, headline, source, publishedAt } = newsItem;
-  const byline = `${source} · ${formatDate(getKoreanDate(Date.parse(publishedAt)))}`;
+  const byline = `${source} · ${formatDate(getKoreanDate(Date.parse(publishedAt)), 'long')}`;
   return (
     <DocumentRow
       url={url}

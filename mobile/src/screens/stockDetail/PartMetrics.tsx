@@ -51,7 +51,7 @@ function MetricRow({
   metricId: MetricId;
   result: MetricResult | undefined;
 }): ReactElement {
-  const { t } = useTranslation(['stockDetail', 'stock']);
+  const { t } = useTranslation(['stockDetail', 'stock', 'methodology']);
   const styles = useStyles();
   const { formatDate } = useFormat();
   const { formatMetric } = useFigureFormat();
@@ -79,24 +79,27 @@ function MetricRow({
 
   return (
     <View accessible style={styles.metric}>
-      <View style={styles.labels}>
-        <Text size={13} color="secondary">
+      <View style={styles.line}>
+        <Text size={13} weight="semibold" style={styles.label}>
           {t(`stock:metrics.${metricId}`)}
         </Text>
-        <Text size={11} color="muted">
-          {details.join(' · ')}
-        </Text>
-      </View>
-      <View style={styles.figures}>
         <Text size={13} weight="semibold" color={result ? 'text' : 'muted'} mono>
           {result ? formatMetric(metricId, result.value) : MISSING_VALUE}
         </Text>
+      </View>
+      <View style={styles.line}>
+        <Text size={12} color="secondary" style={styles.label}>
+          {details.join(' · ')}
+        </Text>
         {result && (
-          <Text size={11} color="muted">
+          <Text size={12} color="secondary">
             {describeStanding(result)}
           </Text>
         )}
       </View>
+      <Text size={11} color="muted">
+        {t(`methodology:metrics.${metricId}`)}
+      </Text>
     </View>
   );
 }
@@ -117,7 +120,7 @@ function ReportLink({ report }: { report: ReportReference }): ReactElement {
   const content = (
     <>
       <Icon icon={FileText} size={14} color={color} />
-      <Text size={12} color={color} style={styles.labels}>
+      <Text size={12} color={color} style={styles.label}>
         {title}
       </Text>
     </>
@@ -143,9 +146,9 @@ const useStyles = createUseStyles(({ colors }) => ({
     borderRadius: radii.md,
     backgroundColor: colors.surface2,
   },
-  metric: { flexDirection: 'row', gap: spacing.md, paddingVertical: spacing.sm },
-  labels: { flex: 1, gap: 2 },
-  figures: { alignItems: 'flex-end', gap: 2 },
+  metric: { gap: 2, paddingVertical: spacing.sm },
+  line: { flexDirection: 'row', gap: spacing.md },
+  label: { flex: 1 },
   report: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -53,7 +53,7 @@ export function PeersSection({
           peers?.position
             ? t('peers.position', {
                 position: peers.position,
-                stockCount: peers.scoredCount,
+                stockCount: peers.stockCount,
                 industry,
               })
             : industry
@@ -61,7 +61,11 @@ export function PeersSection({
       />
       <QueryView
         query={replaceQueryData(query, peers)}
-        skeleton={<StockListSkeleton rowCount={PEER_COUNT} />}
+        skeleton={
+          <Card padding="rows">
+            <StockListSkeleton rowCount={PEER_COUNT} />
+          </Card>
+        }
         errorTitle={t('peers.errorTitle')}
       >
         {({ rows }) =>

@@ -293,6 +293,8 @@ describe('sections', () => {
     await renderStock({}, { documents: { 'news/1': newsItem } });
 
     // 23:00 UTC is the next day in Seoul.
-    expect(screen.getByRole('link', { name: `${headline}, Wire · Nov 30` })).toBeOnTheScreen();
+    expect(
+      screen.getByRole('link', { name: `${headline}, Wire · Nov 30, 2026` }),
+    ).toBeOnTheScreen();
   });
 });
