@@ -1,4 +1,5 @@
 import type { AlertPreference, InboxNotification } from '@yukgak/domain/documents/users';
+import { getNotificationLink } from '@yukgak/domain/notificationLink';
 import { uniqBy, withTimeout } from 'es-toolkit';
 import type { Firestore } from 'firebase-admin/firestore';
 import type { Clock, PushSender } from '../dependencies';
@@ -16,7 +17,6 @@ export interface Push {
   uid: string;
   devices: Device[];
   notification: InboxNotification;
-  link: string;
 }
 
 const PUSH_TIMEOUT = 10_000;
@@ -39,10 +39,11 @@ export async function sendPushes(
   pushes: Push[],
 ): Promise<number> {
   if (!pushSender) return 0;
-  const sends = pushes.flatMap(({ uid, devices, notification, link }) =>
+  const sends = pushes.flatMap(({ uid, devices, notification }) =>
     uniqBy(devices, (device) => device.pushToken).map(async ({ pushToken, language }) => {
       if (pushToken === null) return;
       const { title, titleKo, body, bodyKo } = notification;
+      const link = getNotificationLink(notification);
       const message =
         language === 'ko' ? { title: titleKo, body: bodyKo, link } : { title, body, link };
       const result = await withTimeout(

@@ -1,6 +1,6 @@
 import { CHANGE_CAUSE_NAMES } from '@yukgak/domain/changeCauseNames';
 import type { IsoDate } from '@yukgak/domain/dates';
-import { buildStockLink, INBOX_LINK } from '@yukgak/domain/deepLinks';
+
 import type { ScoreDelta } from '@yukgak/domain/documents/scores';
 import type { AlertedChange, InboxNotification } from '@yukgak/domain/documents/users';
 import { formatNumber } from '@yukgak/domain/format';
@@ -65,26 +65,22 @@ function describeChanges(
 export function buildScoreNotification(
   unorderedChanges: AlertedChange[],
   { region, date, createdAt }: { region: Region; date: IsoDate; createdAt: string },
-): { notification: InboxNotification; link: string } {
+): InboxNotification {
   const changes = unorderedChanges.toSorted(
     (change, other) =>
       Math.abs(other.delta) - Math.abs(change.delta) || ascending(change.code, other.code),
   );
-  const [first] = changes;
   const english = describeChanges(changes, 'en');
   const korean = describeChanges(changes, 'ko');
   return {
-    notification: {
-      kind: 'scoreChange',
-      region,
-      date,
-      createdAt,
-      title: english.title,
-      titleKo: korean.title,
-      body: english.body,
-      bodyKo: korean.body,
-      changes: changes.slice(0, MAXIMUM_STORED_CHANGE_COUNT),
-    },
-    link: first && changes.length === 1 ? buildStockLink(first.code) : INBOX_LINK,
+    kind: 'scoreChange',
+    region,
+    date,
+    createdAt,
+    title: english.title,
+    titleKo: korean.title,
+    body: english.body,
+    bodyKo: korean.body,
+    changes: changes.slice(0, MAXIMUM_STORED_CHANGE_COUNT),
   };
 }

@@ -53,9 +53,9 @@ function buildDelivery(
   { uid, changes, devices }: TriggeredUser,
   day: { region: Region; date: IsoDate; createdAt: string },
 ): UserDelivery & Push {
-  const { notification, link } = buildScoreNotification(changes, day);
+  const notification = buildScoreNotification(changes, day);
   const path = `notifications/${day.region}_${day.date}`;
-  return { uid, devices, notification, link, documents: [{ path, data: notification }] };
+  return { uid, devices, notification, documents: [{ path, data: notification }] };
 }
 
 /**

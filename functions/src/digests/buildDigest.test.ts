@@ -71,13 +71,13 @@ describe("a watched stock's week", () => {
 
   it('names the part behind the change and its cause, in both languages', () => {
     expect(digest.reportMd).toContain(
-      '- Financial soundness 0 → 100 (+15.00 points) · A new report was filed',
+      '- Financial soundness 0 → 100 (▲15.00 points) · A new report was filed',
     );
-    expect(digest.reportMdKo).toContain('- 재무 건전성 0 → 100 (+15.00점) · 새 보고서 반영');
+    expect(digest.reportMdKo).toContain('- 재무 건전성 0 → 100 (▲15.00점) · 새 보고서 반영');
   });
 
   it('does not read a split as a fall in price', () => {
-    expect(digest.reportMd).toContain('- Close ₩495, -1.0% on the week');
+    expect(digest.reportMd).toContain('- Close ₩495, ▼1.0% on the week');
   });
 
   it('says why a stock has no score', () => {
@@ -125,9 +125,9 @@ describe('the report', () => {
     expect(reportMd).toContain('Star a stock');
     expect(reportMd).not.toContain('## Your stocks');
     expect(reportMd).toContain(
-      '- KOSPI 4,900.00, -2.0% on the week\n- Overheating 40 → 34 (-6)\n\n',
+      '- KOSPI 4,900.00, ▼2.0% on the week\n- Overheating 40 → 34 (▼6)\n\n',
     );
-    expect(reportMd).toContain('- Foreigners -₩4.5T\n- Institutions +₩300B\n\n');
+    expect(reportMd).toContain('- Foreigners ▼₩4.5T\n- Institutions ▲₩300B\n\n');
     expect(reportMd).toMatch(/Decisions and responsibility are yours\.$/);
   });
 

@@ -88,7 +88,7 @@ describe('buildWeeklyDigests', () => {
       items: [{ code: 'A', from: 43 }],
       schemaVersion: 1,
     });
-    expect(digest?.reportMdKo).toContain('재무 건전성 3 → 97 (+14.10점) · 새 보고서 반영');
+    expect(digest?.reportMdKo).toContain('재무 건전성 3 → 97 (▲14.10점) · 새 보고서 반영');
     expect(digest?.reportMdKo).toContain('분기보고서');
     expect(digest?.reportMdKo).not.toContain('반기보고서');
     expect(await listPaths(firestore, 'notifications')).toEqual([

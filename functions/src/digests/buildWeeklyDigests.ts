@@ -1,5 +1,5 @@
 import { getWeekStart, isIsoDate, type IsoDate } from '@yukgak/domain/dates';
-import { buildReportLink } from '@yukgak/domain/deepLinks';
+
 import { DIGEST_ALERT_CODE, type AlertPreference } from '@yukgak/domain/documents/users';
 import { chunk } from 'es-toolkit';
 import { Timestamp, type Firestore } from 'firebase-admin/firestore';
@@ -76,7 +76,6 @@ async function buildDelivery(
     documents: alert?.enabled ? [digestDocument, inboxDocument] : [digestDocument],
     devices: alert?.enabled ? [alert] : [],
     notification,
-    link: buildReportLink(week.weekOf),
   };
 }
 

@@ -3,12 +3,14 @@ import type { ReportReference } from '@yukgak/domain/documents/scores';
 import type { MetricResult, StockDocument } from '@yukgak/domain/documents/stocks';
 import { METRIC_IDS } from '@yukgak/domain/metrics';
 import type { Report } from '../sources/marketHistory';
+import type { Statements } from './facts/statements';
 import type { StockFacts } from './facts/stockFacts';
 import { METRIC_FORMULAS, type MetricInput } from './metricFormulas';
 import { createMetricValues, type MetricValues } from './metricValues';
 import { roundTo } from './numbers';
 
 export type MetricResults = StockDocument['metrics'];
+type Origin = Pick<MetricResult, 'periodEnd' | 'report'>;
 
 export function toReportReference(report: Report | undefined): ReportReference | null {
   if (!report) return null;
@@ -16,29 +18,30 @@ export function toReportReference(report: Report | undefined): ReportReference |
   return { receiptNo, url, periodEnd, filedDate, basis };
 }
 
+function getQuarterOrigin({ quarters }: Statements, periodEnd: IsoDate): Origin {
+  const statement = quarters.find((quarter) => quarter?.periodEnd === periodEnd);
+  return { periodEnd, report: toReportReference(statement) };
+}
+
+/** An absent input has no metric, so the `date` that stands in for it is never shown. */
 function getOrigins(
   { statements, perShare, estimates, targetPrice }: StockFacts,
   date: IsoDate,
-): Record<MetricInput, Pick<MetricResult, 'periodEnd' | 'report'>> {
+): Record<MetricInput, Origin> {
   const { quarters, balanceSheet, announcement } = statements;
-  const fromSnapshot = (snapshotDate = date) => ({ periodEnd: snapshotDate, report: null });
-  const fromQuarter = (periodEnd = date) => ({
-    periodEnd,
-    report: toReportReference(quarters.find((quarter) => quarter?.periodEnd === periodEnd)),
-  });
   return {
-    estimates: fromSnapshot(estimates?.snapshot.date),
-    targetPrice: fromSnapshot(targetPrice?.date),
-    incomeStatement: fromQuarter(quarters[0]?.periodEnd),
+    estimates: { periodEnd: estimates?.snapshot.date ?? date, report: null },
+    targetPrice: { periodEnd: targetPrice?.date ?? date, report: null },
+    incomeStatement: getQuarterOrigin(statements, quarters[0]?.periodEnd ?? date),
     balanceSheet: {
       periodEnd: balanceSheet?.periodEnd ?? date,
       report: toReportReference(balanceSheet),
     },
-    trailingEps: fromQuarter(perShare.trailingEps?.date),
-    bps: fromQuarter(perShare.bps?.date),
+    trailingEps: getQuarterOrigin(statements, perShare.trailingEps?.date ?? date),
+    bps: getQuarterOrigin(statements, perShare.bps?.date ?? date),
     // The first announced figure precedes the report, so it cites none.
-    announcement: fromSnapshot(announcement?.periodEnd),
-    price: fromSnapshot(date),
+    announcement: { periodEnd: announcement?.periodEnd ?? date, report: null },
+    price: { periodEnd: date, report: null },
   };
 }
 

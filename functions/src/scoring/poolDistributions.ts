@@ -45,17 +45,20 @@ function getGroupKey({ comparisonGroup }: MetricDefinition, { security }: Measur
   return comparisonGroup === 'industry' ? security.industryId : security.isFinancial;
 }
 
+function sortMetricValues(metricId: MetricId, stocks: MeasuredStock[]): Float64Array {
+  return sortKnownValues(stocks.map((stock) => stock.values[metricId]));
+}
+
 function buildMetricDistribution(metricId: MetricId, pool: MeasuredStock[]): MetricDistribution {
   const definition = METRICS[metricId];
-  const sortValues = (stocks: MeasuredStock[]) =>
-    sortKnownValues(stocks.map((stock) => stock.values[metricId]));
+
   const groupValues = new Map<GroupKey, Float64Array>();
   for (const [key, members] of group(pool, (stock) => getGroupKey(definition, stock))) {
     if (key === null) continue;
-    const values = sortValues(members);
+    const values = sortMetricValues(metricId, members);
     if (values.length >= MINIMUM_GROUP_SIZE) groupValues.set(key, values);
   }
-  return { definition, poolValues: sortValues(pool), groupValues };
+  return { definition, poolValues: sortMetricValues(metricId, pool), groupValues };
 }
 
 function computePercentiles(

@@ -31,6 +31,11 @@ export function formatStockLink(
   return formatLink(language === 'ko' ? stock.nameKo : stock.name, buildStockLink(stock.code));
 }
 
+/** Turns the sign of a formatted change into an arrow, which the app draws in the user's colours. */
+export function markDirection(signedChange: string): string {
+  return signedChange.replace(/^\+/, '▲').replace(/^-/, '▼');
+}
+
 export function formatList(items: string[]): string {
   return items.map((item) => `- ${item}`).join('\n');
 }

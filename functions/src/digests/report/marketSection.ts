@@ -4,7 +4,7 @@ import { INDUSTRY_NAMES, type Language } from '@yukgak/domain/markets';
 import { sort } from 'd3-array';
 import type { KoreanWeek } from '../marketWeek';
 import { getWeeklyDelta, type StockWeek } from '../stockWeeks';
-import { formatList, formatSection } from './markdown';
+import { formatList, formatSection, markDirection } from './markdown';
 import type { ReportInput } from './reportInput';
 import { REPORT_TEXT } from './reportText';
 import { formatChange, formatScoreChange, formatStockList } from './stockLines';
@@ -25,7 +25,9 @@ function listIndexLines({ startIndex, endIndex }: KoreanWeek, language: Language
   if (!startIndex || !endIndex) return [];
   const text = REPORT_TEXT[language];
   const close = formatNumber(endIndex.kospiClose, { fractionDigits: 2 });
-  const change = formatPercent(endIndex.kospiClose / startIndex.kospiClose - 1, { isSigned: true });
+  const change = markDirection(
+    formatPercent(endIndex.kospiClose / startIndex.kospiClose - 1, { isSigned: true }),
+  );
   const gaugeLines = (['overheat', 'sentiment'] as const).flatMap((indexId) => {
     const from = startIndex[indexId];
     const to = endIndex[indexId];
@@ -40,7 +42,7 @@ function listFlowLines({ flows }: KoreanWeek, language: Language): string[] {
     const name = REPORT_TEXT[language].investors[investorType];
     return amount === null
       ? []
-      : `${name} ${formatAmount(amount, 'KRW', language, { isSigned: true })}`;
+      : `${name} ${markDirection(formatAmount(amount, 'KRW', language, { isSigned: true }))}`;
   });
 }
 
@@ -48,7 +50,9 @@ function listIndustryLines({ industries }: KoreanWeek, language: Language): stri
   return selectExtremes(industries, ({ change4w }) => change4w ?? 0).map(
     ({ id, avgScore, change4w }) => {
       const score = formatNumber(avgScore ?? NaN, { fractionDigits: 1 });
-      const change = formatNumber(change4w ?? NaN, { fractionDigits: 1, isSigned: true });
+      const change = markDirection(
+        formatNumber(change4w ?? NaN, { fractionDigits: 1, isSigned: true }),
+      );
       return `${INDUSTRY_NAMES[id][language]} ${score} (${change})`;
     },
   );

@@ -4,7 +4,7 @@ import type { Language } from '@yukgak/domain/markets';
 import { getSignChange } from '@yukgak/domain/signChange';
 import { sort } from 'd3-array';
 import { SIGN_CHANGE_NAMES } from '../../scoring/explanations/phrases';
-import { formatSection } from './markdown';
+import { formatSection, markDirection } from './markdown';
 import type { ReportInput } from './reportInput';
 import { REPORT_TEXT } from './reportText';
 import { formatStockList } from './stockLines';
@@ -18,7 +18,7 @@ function describeRevision(
   const signChange = getSignChange(est4wAgo, estNow);
   const change = signChange
     ? SIGN_CHANGE_NAMES[signChange][language]
-    : formatPercent(pctChange / 100, { isSigned: true });
+    : markDirection(formatPercent(pctChange / 100, { isSigned: true }));
   const amounts = [est4wAgo, estNow].map((amount) => formatAmount(amount, 'KRW', language));
   return `${REPORT_TEXT[language].fiscalYear(fiscalYearEnd.slice(0, 4))} ${amounts.join(' → ')} (${change})`;
 }

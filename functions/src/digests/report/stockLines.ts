@@ -1,12 +1,12 @@
 import { formatNumber } from '@yukgak/domain/format';
 import type { Language } from '@yukgak/domain/markets';
 import type { StockWeek } from '../stockWeeks';
-import { formatList, formatStockLink } from './markdown';
+import { formatList, formatStockLink, markDirection } from './markdown';
 import { REPORT_TEXT } from './reportText';
 
-/** `72 → 85 (+13)` */
+/** `72 → 85 (▲13)` */
 export function formatChange(from: number, to: number): string {
-  return `${from} → ${to} (${formatNumber(to - from, { isSigned: true })})`;
+  return `${from} → ${to} (${markDirection(formatNumber(to - from, { isSigned: true }))})`;
 }
 
 export function formatScoreChange(

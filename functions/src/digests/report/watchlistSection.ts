@@ -12,6 +12,7 @@ import {
   formatStockLink,
   formatWebLink,
   joinBlocks,
+  markDirection,
 } from './markdown';
 import type { ReportInput } from './reportInput';
 import { REPORT_TEXT } from './reportText';
@@ -50,7 +51,7 @@ function formatPartChange(
   language: Language,
 ): string {
   const points = REPORT_TEXT[language].points(
-    formatNumber(hundredths / 100, { fractionDigits: 2, isSigned: true }),
+    markDirection(formatNumber(hundredths / 100, { fractionDigits: 2, isSigned: true })),
   );
   const reason = cause ? ` · ${CHANGE_CAUSE_NAMES[cause][language]}` : '';
   return `${PART_NAMES[part][language]} ${from} → ${to} (${points})${reason}`;
@@ -60,7 +61,9 @@ function listPriceLines({ close, priceChange, market }: StockWeek, language: Lan
   if (close === null || priceChange === null) return [];
   const text = REPORT_TEXT[language];
   const price = text.close(formatPrice(close, getRegion(market), language));
-  return [`${price}, ${text.onTheWeek(formatPercent(priceChange, { isSigned: true }))}`];
+  return [
+    `${price}, ${text.onTheWeek(markDirection(formatPercent(priceChange, { isSigned: true })))}`,
+  ];
 }
 
 function listFilingLines(filings: Filing[], language: Language): string[] {

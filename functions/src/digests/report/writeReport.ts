@@ -36,6 +36,6 @@ export function writeReport(input: ReportInput): string {
     writeTopCardsSection(input),
     writeMarketSection(input),
     '---',
-    text.disclaimer,
+    `> ${text.disclaimer}`,
   ]);
 }

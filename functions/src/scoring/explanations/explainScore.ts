@@ -68,13 +68,15 @@ function fitsCard({ short }: Wording): boolean {
   return short.en.length <= MAXIMUM_SHORT_LENGTH.en && short.ko.length <= MAXIMUM_SHORT_LENGTH.ko;
 }
 
+function listTags(entries: SupportedFinding[]): TagId[] {
+  return uniq(compact(entries.map(({ finding }) => finding.tag)));
+}
+
 function selectTags(
   stock: RatedStock,
   strengths: SupportedFinding[],
   warnings: SupportedFinding[],
 ): TagId[] {
-  const listTags = (entries: SupportedFinding[]) =>
-    uniq(compact(entries.map(({ finding }) => finding.tag)));
   const warningTags = [...listRiskFlags(stock.facts), ...listTags(warnings)];
   const strengthLimit = MAXIMUM_TAG_COUNT - Math.min(RESERVED_WARNING_COUNT, warningTags.length);
   return [...listTags(strengths).slice(0, strengthLimit), ...warningTags].slice(

@@ -6,6 +6,7 @@ import {
   getRevenueGrowth,
   getTrailingNetIncome,
   sampleRecentQuarters,
+  type ProfitMeasure,
 } from '../facts/statements';
 import type { StockFacts } from '../facts/stockFacts';
 import type { Observation, Text, Wording } from './finding';
@@ -17,6 +18,12 @@ import {
   PROFIT_NAMES,
   SIGN_CHANGE_NAMES,
 } from './phrases';
+
+const ENGLISH_LOSS_NAMES: Record<ProfitMeasure, string> = {
+  operatingProfit: 'operating loss',
+  preTaxIncome: 'pre-tax loss',
+  netIncome: 'net loss',
+};
 
 function formatReported(amount: number, { statements }: StockFacts): Text {
   return formatMoney(Math.abs(amount), statements.quarters[0]?.currency ?? '');
@@ -75,30 +82,31 @@ export function describeRevenueAcceleration({ facts }: Observation): Wording {
 export function describeSignChange({ facts }: Observation, signChange: SignChange): Wording {
   const quarter = getNewestQuarterName(facts);
   const name = PROFIT_NAMES[facts.statements.profitMeasure];
+  const lossName = ENGLISH_LOSS_NAMES[facts.statements.profitMeasure];
   const now = formatReported(getProfit(facts.statements, 0), facts);
   const before = formatReported(getProfit(facts.statements, 4), facts);
   const sentences: Record<SignChange, Text> = {
     turnedProfitable: {
-      en: `turned from a loss of ${before.en} a year ago to a profit of ${now.en}`,
+      en: `${name.en} was ${now.en}, after a loss of ${before.en} a year ago`,
       ko: `1년 전 ${before.ko} 적자에서 ${now.ko} 흑자로 전환했어요`,
     },
     turnedLoss: {
-      en: `turned from a profit of ${before.en} a year ago to a loss of ${now.en}`,
+      en: `${lossName} was ${now.en}, after a profit of ${before.en} a year ago`,
       ko: `1년 전 ${before.ko} 흑자에서 ${now.ko} 적자로 전환했어요`,
     },
     lossNarrowed: {
-      en: `was a loss of ${now.en}, narrower than the ${before.en} loss a year ago`,
+      en: `${lossName} narrowed to ${now.en} from ${before.en} a year ago`,
       ko: `${now.ko} 적자로, 1년 전(${before.ko})보다 적자가 축소됐어요`,
     },
     lossWidened: {
-      en: `was a loss of ${now.en}, wider than the ${before.en} loss a year ago`,
+      en: `${lossName} widened to ${now.en} from ${before.en} a year ago`,
       ko: `${now.ko} 적자로, 1년 전(${before.ko})보다 적자가 확대됐어요`,
     },
   };
   const change = SIGN_CHANGE_NAMES[signChange];
   return {
     sentence: {
-      en: `${quarter.en} ${name.en} ${sentences[signChange].en}.`,
+      en: `${quarter.en} ${sentences[signChange].en}.`,
       ko: `${quarter.ko} ${name.ko}이 ${sentences[signChange].ko}.`,
     },
     short: {
