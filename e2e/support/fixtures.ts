@@ -69,7 +69,7 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
   ],
 });
 
-/** What Chromium logs for a request that a test made fail. */
-export const FAILED_REQUEST_ERROR = /Failed to load resource/;
+/** What Chromium and the Firestore SDK log for a request that a test made fail. */
+export const FAILED_REQUEST_ERROR = /Failed to load resource|RPC_ERROR/;
 
 export { expect };
