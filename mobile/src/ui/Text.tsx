@@ -6,6 +6,7 @@ import type { TextColor } from '../theme/colors';
 import { useTheme } from '../theme/theme';
 import { getFontFamily, getFontMetrics } from '../theme/typography';
 import type { FontSize, FontWeight } from '../theme/typography';
+import { applyMonoFallback } from './applyMonoFallback';
 
 export interface TextProps extends NativeTextProps {
   size?: FontSize;
@@ -23,6 +24,7 @@ export function Text({
   mono = false,
   align,
   style,
+  children,
   ...textProps
 }: TextProps): ReactElement {
   const { colors, textScale } = useTheme();
@@ -33,6 +35,8 @@ export function Text({
     textAlign: align,
   };
   return (
-    <NativeText lineBreakStrategyIOS="hangul-word" {...textProps} style={[tokenStyle, style]} />
+    <NativeText lineBreakStrategyIOS="hangul-word" {...textProps} style={[tokenStyle, style]}>
+      {mono ? applyMonoFallback(children, weight) : children}
+    </NativeText>
   );
 }

@@ -3,6 +3,7 @@ import { Text as NativeText } from 'react-native';
 
 import { useTheme } from '../theme/theme';
 import { getFontFamily } from '../theme/typography';
+import { applyMonoFallback } from './applyMonoFallback';
 import type { TextProps } from './Text';
 
 type TextSpanProps = Pick<TextProps, 'children' | 'color' | 'weight' | 'mono'>;
@@ -19,7 +20,7 @@ export function TextSpan({
     <NativeText
       style={[{ fontFamily: getFontFamily(weight, mono) }, color && { color: colors[color] }]}
     >
-      {children}
+      {mono ? applyMonoFallback(children, weight) : children}
     </NativeText>
   );
 }

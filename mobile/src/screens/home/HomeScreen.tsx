@@ -13,6 +13,7 @@ import { QueryView } from '../../components/QueryView';
 import { TabHeader } from '../../components/TabHeader';
 import { useHomeSnapshot } from '../../store/homeSnapshots';
 import { useProMovers } from '../../store/movers';
+import { ListCell } from '../../ui/ListCell';
 import { Screen } from '../../ui/Screen';
 import { useContentPadding } from '../../ui/useContentPadding';
 import { useRefreshControl } from '../../ui/useRefreshControl';
@@ -58,6 +59,7 @@ export function HomeScreen(): ReactElement {
         data={cards}
         keyExtractor={(card) => card.code}
         renderItem={renderCard}
+        CellRendererComponent={ListCell}
         // A new day reorders the cards; following one of them would scroll the list by itself.
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={contentPadding}

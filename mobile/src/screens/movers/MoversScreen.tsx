@@ -19,6 +19,7 @@ import { useHomeSnapshot } from '../../store/homeSnapshots';
 import { useProMovers } from '../../store/movers';
 import { spacing } from '../../theme/tokens';
 import { EmptyState } from '../../ui/EmptyState';
+import { ListCell } from '../../ui/ListCell';
 import { Screen } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
 import { Text } from '../../ui/Text';
@@ -66,6 +67,7 @@ export function MoversScreen({ route }: ScreenProps<'Movers'>): ReactElement {
         renderItem={({ item }) => (
           <StockRow stock={item} subtitle={describeMove(item)} onPress={openStock} />
         )}
+        CellRendererComponent={ListCell}
         contentContainerStyle={contentPadding}
         refreshControl={refreshControl}
         ListHeaderComponent={
