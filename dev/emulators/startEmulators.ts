@@ -10,6 +10,8 @@ import { findProgram, SetupError } from './prerequisites';
 
 const READY_MESSAGE = 'All emulators ready';
 const DOWNLOAD_MESSAGE = 'downloading cloud-firestore-emulator';
+/** A full seed holds 1.6 GB. Java's default limit, a quarter of the memory, is too low or wasteful. */
+const JAVA_TOOL_OPTIONS = '-Xmx3g';
 const FAILURE_LOG_PATH = path.join(CACHE_DIRECTORY, 'emulators.log');
 
 export interface EmulatorOptions extends EmulatorProject {
@@ -48,7 +50,7 @@ export async function startEmulators(options: EmulatorOptions): Promise<Emulator
   const temporaryDirectory = await mkdtemp(path.join(tmpdir(), 'yukgak-'));
   const runCli = execa({
     cwd: projectDirectory,
-    env: await prepareCliEnvironment(ports, temporaryDirectory),
+    env: { ...(await prepareCliEnvironment(ports, temporaryDirectory)), JAVA_TOOL_OPTIONS },
     stdin: 'ignore',
   });
 
