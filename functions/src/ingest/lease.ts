@@ -24,9 +24,10 @@ export interface Checkpoint extends Partial<Record<StockFeedName, FeedCursor>> {
   /** Published dates up to this one are scored again, at an operator's request. */
   republishEndDate?: IsoDate;
   marketFlowDate?: IsoDate;
+  accessWindowsDate?: IsoDate;
   /** Epoch milliseconds, like the times below. */
   filingsSyncTime?: number;
-  accessWindowsDate?: IsoDate;
+  digestsBuildTime?: number;
   providerResumeTimes?: Partial<Record<keyof Providers, number>>;
 }
 

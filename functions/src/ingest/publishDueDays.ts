@@ -1,6 +1,7 @@
 import { getPreviousTradingDay } from '@yukgak/domain/calendar';
 import { getKoreanDate, type IsoDate } from '@yukgak/domain/dates';
 import { publishDay } from '../publish/publishDay';
+import { PublishError } from '../publish/publishError';
 import { createStoredSource } from './inputs/createStoredSource';
 import type { RegionPipeline } from './regionPipeline';
 import { assertBeforeDeadline, type DayRun, type Run } from './run';
@@ -73,7 +74,13 @@ export async function publishDueDays(run: Run, pipeline: RegionPipeline): Promis
     const day = { ...run, date, isCurrent: clock() < pipeline.getExpiryTime(date) };
     const status = await freezeInputs(day, pipeline);
     if (status === 'unreleased') return;
-    if (status === 'frozen') await publishFrozenDay(day);
+    try {
+      if (status === 'frozen') await publishFrozenDay(day);
+    } catch (error) {
+      // Frozen inputs are refused every time, which must not hold back the days after them.
+      if (day.isCurrent || !(error instanceof PublishError)) throw error;
+      run.logger.error('Missed day refused', { region: run.region, date, cause: error.message });
+    }
     await lease.saveCheckpoint({ completedDate: date });
     date = getNextWeekday(date);
   }

@@ -1,5 +1,6 @@
 import type { IsoDate } from '@yukgak/domain/dates';
 import type { Region } from '@yukgak/domain/markets';
+import { millisecondsInHour } from 'date-fns/constants';
 import type { Firestore } from 'firebase-admin/firestore';
 import type { Clock, PushSender } from '../dependencies';
 import type { Providers } from '../sources/providers';
@@ -43,8 +44,12 @@ export class DeadlineError extends Error {
   override readonly name = 'DeadlineError';
 }
 
-export function assertBeforeDeadline({ clock, deadline }: Run): void {
+export function assertBeforeDeadline({ clock, deadline }: Pick<Run, 'clock' | 'deadline'>): void {
   if (clock() >= deadline) throw new DeadlineError('The invocation reached its deadline');
+}
+
+export function isInCurrentHour({ clock }: Run, time = 0): boolean {
+  return Math.floor(time / millisecondsInHour) === Math.floor(clock() / millisecondsInHour);
 }
 
 /** Resolves to null, with a warning, when a source that the scores can do without fails. */

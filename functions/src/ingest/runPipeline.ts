@@ -1,10 +1,11 @@
 import { getKoreanDate } from '@yukgak/domain/dates';
 import { millisecondsInMinute } from 'date-fns/constants';
-import { sendScoreAlerts } from '../alerts/sendScoreAlerts';
+
 import { updateAccessWindows } from '../publish/updateAccessWindows';
 import { syncFilings } from './feeds/syncFilings';
 import { createInputStore } from './inputs/inputStore';
 import { acquireLease } from './lease';
+import { sendAlerts } from './notificationTasks';
 import { publishDueDays } from './publishDueDays';
 import type { RegionPipeline, Task } from './regionPipeline';
 import { assertBeforeDeadline, DeadlineError, type PipelineDependencies, type Run } from './run';
@@ -20,11 +21,6 @@ async function moveAccessWindows({ firestore, clock, lease }: Run): Promise<void
   if (lease.checkpoint.accessWindowsDate === today) return;
   await updateAccessWindows(firestore, today);
   await lease.saveCheckpoint({ accessWindowsDate: today });
-}
-
-async function sendAlerts(run: Run): Promise<void> {
-  const { liveDate } = run.lease.checkpoint;
-  if (liveDate) await sendScoreAlerts(run, run.region, liveDate, run.deadline);
 }
 
 /** A task that fails is logged and does not keep the later ones from running. */

@@ -1,5 +1,5 @@
 import { addDays } from '@yukgak/domain/dates';
-import { chunk, partition } from 'es-toolkit';
+import { chunk, shuffle } from 'es-toolkit';
 import { fetchEach } from './fetchEach';
 import {
   loadStockFacts,
@@ -53,11 +53,11 @@ export function fetchPerStock<TStock extends { code: string }>(
 
 /** Each call asks only for what the day's stored input still lacks, and stores what it got. */
 export async function runStockStep<TStock extends { code: string }>(
-  day: DayRun,
+  day: Pick<DayRun, 'inputs' | 'logger' | 'region' | 'date' | 'isCurrent' | 'clock' | 'deadline'>,
   step: StockStep<TStock>,
 ): Promise<StepResult> {
   const { inputs, logger, region, date } = day;
-  const { name, stocks } = step;
+  const { name, stocks, batchSize = 1 } = step;
   const [getStored, progress] = await Promise.all([
     loadStockFacts(inputs, [name], { startDate: date, endDate: addDays(date, -1) }),
     inputs.read(name, date),
@@ -68,12 +68,11 @@ export async function runStockStep<TStock extends { code: string }>(
   });
 
   const canFetch = day.isCurrent || !step.isCurrentOnly;
-  // Stocks that failed yesterday go last, so that a few bad ones cannot pass for an outage.
-  const [retriedStocks, otherStocks] = partition(
-    dueStocks.filter(({ code }) => canFetch && !progress?.facts[code]),
-    ({ code }) => getStored(code).isPending,
-  );
-  const batches = chunk([...otherStocks, ...retriedStocks], step.batchSize ?? 1);
+  const remainingStocks = dueStocks.filter(({ code }) => canFetch && !progress?.facts[code]);
+  // The order is random so that, on a retry, a few bad stocks in a row cannot pass for an outage.
+  // The last batch is retried stock by stock, so that one bad stock does not fail the others.
+  const isLastRetry = progress !== null && remainingStocks.length <= batchSize;
+  const batches = chunk(shuffle(remainingStocks), isLastRetry ? 1 : batchSize);
   const { results, errors } = await fetchEach(day, batches, (batch) =>
     step.fetchFacts(batch, getStored),
   );

@@ -1,8 +1,8 @@
 import { addDays, getKoreanDate } from '@yukgak/domain/dates';
-import { millisecondsInHour } from 'date-fns/constants';
+
 import { publishFilings } from '../../publish/publishFeeds';
 import type { RegionPipeline } from '../regionPipeline';
-import type { Run } from '../run';
+import { isInCurrentHour, type Run } from '../run';
 
 const FIRST_SYNC_DAY_COUNT = 30;
 /** OpenDART lists at most three months at a time. */
@@ -10,17 +10,13 @@ const MAX_RANGE_DAY_COUNT = 80;
 /** US filings are dated in New York, where it is still yesterday for much of the Korean day. */
 const OVERLAP_DAY_COUNTS = { KR: 0, US: 1 };
 
-function getHourIndex(time: number): number {
-  return Math.floor(time / millisecondsInHour);
-}
-
 /** Runs once an hour, from the date of the last sync that succeeded. */
 export async function syncFilings(run: Run, pipeline: RegionPipeline): Promise<void> {
   const { firestore, clock, logger, lease, region } = run;
   const { liveDate, filingsSyncTime } = lease.checkpoint;
   const currentTime = clock();
   // A filing takes its company's name from the published screener.
-  if (!liveDate || getHourIndex(filingsSyncTime ?? 0) === getHourIndex(currentTime)) return;
+  if (!liveDate || isInCurrentHour(run, filingsSyncTime)) return;
 
   const today = getKoreanDate(currentTime);
   const startDate = filingsSyncTime

@@ -1,9 +1,9 @@
 import { getPreviousTradingDay } from '@yukgak/domain/calendar';
 import { addDays, type IsoDate } from '@yukgak/domain/dates';
 import type { NewsItem } from '@yukgak/domain/documents/feeds';
-import { decodeScreenerRows, type ScreenerRow } from '@yukgak/domain/documents/screener';
+import type { ScreenerRow } from '@yukgak/domain/documents/screener';
 import { chunk } from 'es-toolkit';
-import { publishNews } from '../../publish/publishFeeds';
+import { publishNews, readListedStocks } from '../../publish/publishFeeds';
 import { fetchEach } from '../fetchEach';
 import type { FeedCursor, StockFeedName } from '../lease';
 import { createRotation } from '../rotation';
@@ -40,8 +40,7 @@ export async function syncStockFeed<TItem>(run: Run, feed: StockFeed<TItem>): Pr
 
   const isInRotation = createRotation({ region, date }, ROTATION_PERIOD);
   const isDaily = ({ isInPool, rank }: ScreenerRow): boolean => isInPool || rank !== null;
-  const screener = await firestore.collection('screeners').doc(region).get();
-  const stocks = decodeScreenerRows(screener.get('rows'))
+  const stocks = [...(await readListedStocks(firestore, region)).values()]
     .filter(({ unscoredReason }) => unscoredReason !== 'delisted')
     .filter((stock) => cursor.isFullSync || isDaily(stock) || isInRotation(stock.code))
     .sort((left, right) => Number(isDaily(right)) - Number(isDaily(left)));

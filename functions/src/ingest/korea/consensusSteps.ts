@@ -71,7 +71,6 @@ async function collectEarlierEstimates(
   await runStockStep(day, {
     name: 'earlierEstimates',
     stocks: covered.filter(({ code }) => lacksSnapshot(getOwnFacts(code).estimates)),
-    isCurrentOnly: true,
     isDue: ({ code }, stored) => lacksSnapshot(listSnapshots(code, stored)),
     fetchFacts: fetchPerStock(async ({ code }, stored) => {
       const years = listEstimatedYears(getOwnFacts(code)).slice(0, 2);

@@ -1,10 +1,9 @@
 import { isTradingDay } from '@yukgak/domain/calendar';
 import type { IsoDate } from '@yukgak/domain/dates';
-import { buildWeeklyDigests } from '../../digests/buildWeeklyDigests';
-import { findLatestPublishedWeek } from '../../digests/publishedWeek';
 import { syncMarketFlows, syncStockFlows } from '../feeds/syncFlows';
 import { syncNews } from '../feeds/syncStockFeed';
 import { isListed, readPreviousSecurities } from '../inputs/securities';
+import { buildDigests } from '../notificationTasks';
 import type { Collection, RegionPipeline } from '../regionPipeline';
 import { createRotation, WEEKLY_ROTATION_PERIOD } from '../rotation';
 import type { DayRun, Run } from '../run';
@@ -82,12 +81,6 @@ async function collectInputs(day: DayRun): Promise<Collection> {
   return results;
 }
 
-/** Korea releases a week's last day after the US does, so this pipeline builds the digests. */
-async function buildDigests(run: Run): Promise<void> {
-  const weekOf = run.lease.checkpoint.liveDate && (await findLatestPublishedWeek(run.firestore));
-  if (weekOf) await buildWeeklyDigests(run, weekOf, run.deadline);
-}
-
 export const KOREAN_PIPELINE: RegionPipeline = {
   region: 'KR',
   getStartTime,
@@ -98,8 +91,9 @@ export const KOREAN_PIPELINE: RegionPipeline = {
   fetchFilings: fetchKoreanFilings,
   followUpTasks: {
     marketFlows: syncMarketFlows,
-    digests: buildDigests,
     news: (run) => syncNews(run, run.providers.portal.fetchNews),
     stockFlows: syncStockFlows,
+    // Korea releases a week's last day after the US does.
+    digests: buildDigests,
   },
 };
