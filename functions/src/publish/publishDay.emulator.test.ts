@@ -192,6 +192,12 @@ describe('a refused day writes nothing', () => {
     expect(await readDatabase(firestore)).toEqual(expectedDatabase);
   }
 
+  it('when no stock traded', async () => {
+    const market = createTestMarket();
+    for (const { prices } of market.securities) prices.splice(-2);
+    await expectRefusal(market, SMALL_POOL, /no stock has a close on that date/);
+  });
+
   it('when the pool is not full', async () => {
     await expectRefusal(createTestMarket(), {}, /pool holds 20 stocks, expected at least 500/);
   });

@@ -19,6 +19,11 @@ export function validateDay(
   minimumPoolSize = MINIMUM_POOL_SIZES[day.region],
 ): void {
   const subject = `${day.region} ${day.date} was not published`;
+  if (day.poolSize === 0) {
+    throw new PublishError(
+      `${subject}: no stock has a close on that date, 20 closes in all and 4 measured parts.`,
+    );
+  }
   if (day.poolSize < minimumPoolSize) {
     throw new PublishError(
       `${subject}: the pool holds ${day.poolSize} stocks, expected at least ${minimumPoolSize}.`,
