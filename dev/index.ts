@@ -2,5 +2,6 @@ import { registerRootComponent } from 'expo';
 
 import { createDevApp } from './app/createDevApp';
 import './app/scoreRangePreview.css';
+import './app/switchPreview.css';
 
 registerRootComponent(createDevApp());

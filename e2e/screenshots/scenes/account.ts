@@ -81,7 +81,7 @@ test('a guest signs in as a free user', async ({
   await getButton(page, account.switchToSignIn).click();
 
   await submitSignIn(page, text, user);
-  await expect(page.getByTestId('watch-row').first().locator('circle')).toBeVisible();
+  await expect(page.getByTestId('watch-row').first()).toBeVisible();
   await captureScene('watchlist');
   await getButton(page, watchlist.edit).click();
   await captureScene('watchlist-editing');
@@ -107,7 +107,7 @@ test('a subscriber', async ({ page, backend, text, captureScene }) => {
   await backend.callAction('grantPro', { uid: user.uid });
   await seedInbox(backend, user.uid);
   await signIn(page, text, user);
-  await expect(page.getByTestId('watch-row').first().locator('circle')).toBeVisible();
+  await expect(page.getByTestId('watch-row').first()).toBeVisible();
   await captureScene('watchlist-pro');
 
   await getButton(page, watchlist.timeline.title).click();
@@ -176,10 +176,11 @@ test('a new user without data, permission or a connection', async ({
   await captureScene('dev-panel');
   await getButton(page, common.close).click();
   await page.getByRole('button', { name: watchlist.digests }).click();
-  await scrollDown(page, 1000);
+  await page.getByText(text.paywall.offline).scrollIntoViewIfNeeded();
   await captureScene('paywall-offline');
   await getButton(page, common.close).click();
   await getButton(page, common.settings).click();
   await page.getByRole('button', { name: alerts.title }).click();
+  await expect(page.getByText(alerts.permissionDenied).last()).toBeVisible();
   await captureScene('alert-settings-denied-offline');
 });

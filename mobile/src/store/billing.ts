@@ -1,6 +1,5 @@
-import type { Entitlement } from '@yukgak/domain/limits';
 import { getTier } from '@yukgak/domain/limits';
-import type { Tier } from '@yukgak/domain/limits';
+import type { Entitlement, Tier } from '@yukgak/domain/limits';
 
 import type { Plan } from '../services/billing/billingService';
 import { api, createQueryFn } from './api';

@@ -27,6 +27,7 @@ export function SubscriptionSection(): ReactElement {
         {openSubscriptionSettings && (
           <>
             <Divider />
+
             <ListRow
               icon={Store}
               title={t('subscription.openStore')}

@@ -8,9 +8,8 @@ import { useAppNavigation } from '../../app/routes';
 import { LockedRow } from '../../components/LockedRow';
 import { useLimits } from '../../store/sessionHooks';
 import { spacing } from '../../theme/tokens';
-import { Card } from '../../ui/Card';
-import { Divider } from '../../ui/Divider';
 import { ListRow } from '../../ui/ListRow';
+import { RowGroup } from '../../ui/RowGroup';
 
 /** The entries to the timeline and the digests, locked without PRO. */
 export function ProLinks(): ReactElement {
@@ -18,30 +17,30 @@ export function ProLinks(): ReactElement {
   const navigation = useAppNavigation();
   if (!useLimits().hasScoreTracking) {
     return (
-      <View style={[styles.links, styles.lockedRows]}>
+      <View style={styles.links}>
         <LockedRow label={t('timeline.title')} />
         <LockedRow label={t('digests')} />
       </View>
     );
   }
   return (
-    <Card padding="rows" style={styles.links}>
-      <ListRow
-        icon={Activity}
-        title={t('timeline.title')}
-        onPress={() => navigation.navigate('Timeline')}
-      />
-      <Divider />
-      <ListRow
-        icon={Newspaper}
-        title={t('digests')}
-        onPress={() => navigation.navigate('Digests')}
-      />
-    </Card>
+    <View style={styles.links}>
+      <RowGroup>
+        <ListRow
+          icon={Activity}
+          title={t('timeline.title')}
+          onPress={() => navigation.navigate('Timeline')}
+        />
+        <ListRow
+          icon={Newspaper}
+          title={t('digests')}
+          onPress={() => navigation.navigate('Digests')}
+        />
+      </RowGroup>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  links: { marginTop: spacing.sm },
-  lockedRows: { gap: spacing.sm },
+  links: { gap: spacing.sm, marginTop: spacing.sm },
 });

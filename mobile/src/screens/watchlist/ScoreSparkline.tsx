@@ -7,7 +7,7 @@ import { useStock } from '../../store/stocks';
 /** A row that scrolls past within this time sends no request. */
 const LOAD_DELAY_MS = 150;
 
-export function ScoreSparkline({ code, width }: { code: string; width: number }): ReactElement {
+export function ScoreSparkline({ code }: { code: string }): ReactElement {
   const [settledCode, setSettledCode] = useState<string | null>(null);
   useEffect(() => {
     const timer = setTimeout(() => setSettledCode(code), LOAD_DELAY_MS);
@@ -15,5 +15,5 @@ export function ScoreSparkline({ code, width }: { code: string; width: number })
   }, [code]);
 
   const history = useStock(code, { skip: settledCode !== code }).currentData?.history ?? [];
-  return <Sparkline values={history.map(({ total }) => total)} width={width} />;
+  return <Sparkline values={history.map(({ total }) => total)} />;
 }

@@ -21,6 +21,7 @@ import { TextSpan } from '../../ui/TextSpan';
 import { ScoreSparkline } from './ScoreSparkline';
 
 const EXPIRY_WARNING_DAY_COUNT = 3;
+/** Below this width the name needs the sparkline's space. */
 const NARROW_WINDOW_WIDTH = 360;
 
 interface WatchRowProps {
@@ -89,7 +90,7 @@ export const WatchRow = memo(function WatchRow({
             )}
           </Text>
         </View>
-        {!isEditing && total !== null && <ScoreSparkline code={code} width={isNarrow ? 40 : 60} />}
+        {!isEditing && !isNarrow && total !== null && <ScoreSparkline code={code} />}
         <View style={styles.figures}>
           <ScoreText total={total} size={24} />
           <ChangeText value={change} />

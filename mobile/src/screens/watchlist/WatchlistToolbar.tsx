@@ -24,12 +24,15 @@ export function WatchlistToolbar({
   const { t } = useTranslation('watchlist');
   return (
     <View style={styles.toolbar}>
-      <SegmentedControl
-        accessibilityLabel={t('sort.label')}
-        options={WATCH_SORT_KEYS.map((value) => ({ value, label: t(`sort.${value}`) }))}
-        value={sortKey}
-        onChange={onSortKeyChange}
-      />
+      <View style={styles.sort}>
+        <SegmentedControl
+          accessibilityLabel={t('sort.label')}
+          options={WATCH_SORT_KEYS.map((value) => ({ value, label: t(`sort.${value}`) }))}
+          value={sortKey}
+          onChange={onSortKeyChange}
+          isFullWidth
+        />
+      </View>
       <Button
         label={t(isEditing ? 'done' : 'edit')}
         variant="link"
@@ -43,9 +46,10 @@ export function WatchlistToolbar({
 const styles = StyleSheet.create({
   toolbar: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
+    gap: spacing.sm,
     alignItems: 'center',
     justifyContent: 'space-between',
     marginVertical: spacing.sm,
   },
+  sort: { flex: 1, maxWidth: 260 },
 });
