@@ -24,6 +24,7 @@ function buildWeek(history: MarketHistory, filings: Filing[] = []): MarketWeek {
     endDate: END_DATE,
     stocks: new Map(buildStockWeeks(startDay, endDay, moves).map((stock) => [stock.code, stock])),
     filingsByCode: new Map([['A', filings]]),
+    delayedRegions: [],
     korea: {
       startIndex: { ...index, overheat: 40, kospiClose: 5000 },
       endIndex: { ...index, overheat: 34, kospiClose: 4900 },

@@ -123,6 +123,14 @@ describe('buildWeeklyDigests', () => {
     expect(dependencies.pushSender.sent).toEqual([]);
   });
 
+  it('goes ahead during an outage of one region, and says so', async () => {
+    const dependencies = await setUp(['a']);
+    await dependencies.firestore.doc('homeSnapshots/US').set({ date: '2026-11-09' });
+    await buildWeeklyDigests(dependencies, WEEK_OF);
+    const digest = await dependencies.firestore.doc(`users/a/digests/${WEEK_OF}`).get();
+    expect(digest.get('reportMd')).toContain('US: scores were available only up to Nov 9');
+  });
+
   it('measures the first week of history from its first day', async () => {
     const dependencies = await setUp(['a'], '2026-11-26');
     await buildWeeklyDigests(dependencies, WEEK_OF);

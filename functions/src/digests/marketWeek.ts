@@ -15,6 +15,7 @@ import type { Firestore } from 'firebase-admin/firestore';
 import { createDayArchive } from '../publish/publishedDays';
 import { summarizeIndustries } from '../scoring/industries';
 import type { ScoredDay } from '../scoring/scoredDay';
+import { getLatestCompleteWeek, readPublishedRegions, type PublishedRegion } from './publishedWeek';
 import { buildStockWeeks, type StockMove, type StockWeek } from './stockWeeks';
 
 export interface KoreanWeek {
@@ -34,6 +35,8 @@ export interface MarketWeek {
   stocks: Map<string, StockWeek>;
   filingsByCode: Map<string, Filing[]>;
   korea: KoreanWeek | null;
+  /** The regions whose scores end before the week does. */
+  delayedRegions: PublishedRegion[];
 }
 
 interface RegionDays {
@@ -120,6 +123,7 @@ export async function readMarketWeek(
     .where('date', '>=', weekOf)
     .where('date', '<=', endDate)
     .get();
+  const publishedRegions = await readPublishedRegions(firestore);
   return {
     weekOf,
     endDate,
@@ -129,5 +133,6 @@ export async function readMarketWeek(
       ({ code }) => code,
     ),
     korea: koreanDays ? await summarizeKorea(firestore, koreanDays) : null,
+    delayedRegions: publishedRegions.filter((entry) => getLatestCompleteWeek(entry) < weekOf),
   };
 }

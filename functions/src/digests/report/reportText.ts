@@ -5,6 +5,8 @@ import type { Language } from '@yukgak/domain/markets';
 
 const ENGLISH = {
   period: (startDate: string, endDate: string) => `This report covers ${startDate} to ${endDate}.`,
+  delay: (region: string, date: string) =>
+    `${region}: scores were available only up to ${date}, so the week is missing or incomplete.`,
   emptyWatchlist: 'Star a stock, and its week will appear in your next report.',
   noComparableStock: 'None of your stocks had a score at both ends of the week.',
   watchlistWeek: ({ up, down, flat }: RevisionCounts) =>
@@ -58,6 +60,8 @@ const ENGLISH = {
 
 const KOREAN: typeof ENGLISH = {
   period: (startDate, endDate) => `${startDate}부터 ${endDate}까지의 점수를 정리했어요.`,
+  delay: (region, date) =>
+    `${region} 종목은 ${date}까지만 점수가 나와, 이번 주 내용이 빠졌거나 일부만 담겼어요.`,
   emptyWatchlist: '관심 종목을 추가하면 다음 리포트부터 그 종목의 한 주를 정리해 드려요.',
   noComparableStock: '지난주와 점수를 비교할 수 있는 관심 종목이 없어요.',
   watchlistWeek: ({ up, down, flat }) =>

@@ -31,6 +31,9 @@ export function writeReport(input: ReportInput): string {
   const period = text.period(formatDate(week.weekOf, language), formatDate(week.endDate, language));
   return joinBlocks([
     `${period} ${describeWatchlistWeek(watched, language)}`,
+    ...week.delayedRegions.map(
+      ({ region, date }) => `> ${text.delay(text.regions[region], formatDate(date, language))}`,
+    ),
     writeWatchlistSection(input),
     writeRevisionSection(input),
     writeTopCardsSection(input),
