@@ -11,6 +11,7 @@ import type { ToastContent } from './toast';
 import { Touchable } from './Touchable';
 
 const TAB_BAR_CLEARANCE = 72;
+const ABOVE_MODALIZE_Z_INDEX = 9999;
 
 const TOAST_CONFIG: ToastConfig = {
   // The library keeps a hidden toast mounted off screen, where a screen reader would still find it.
@@ -60,7 +61,12 @@ function ToastMessage({ message, action }: ToastContent): ReactElement {
 
 const useStyles = createUseStyles(({ colors }) => ({
   // Clips the hidden toast, which the library parks below the screen.
-  layer: { ...StyleSheet.absoluteFill, overflow: 'hidden', pointerEvents: 'box-none' },
+  layer: {
+    ...StyleSheet.absoluteFill,
+    overflow: 'hidden',
+    pointerEvents: 'box-none',
+    zIndex: ABOVE_MODALIZE_Z_INDEX,
+  },
   toast: {
     minHeight: MIN_TOUCH_SIZE,
     alignSelf: 'stretch',

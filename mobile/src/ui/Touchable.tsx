@@ -1,6 +1,6 @@
 import { useContext } from 'react';
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { Platform, Pressable, StyleSheet } from 'react-native';
 import type { AccessibilityRole, AccessibilityState, StyleProp, ViewStyle } from 'react-native';
 import { Pressable as GesturePressable } from 'react-native-gesture-handler';
 
@@ -46,7 +46,7 @@ export function Touchable({
     ],
   };
   // On Android, React Native's Pressable can miss taps inside Modalize (its issue 512).
-  return isInsideSheet ? (
+  return isInsideSheet && Platform.OS === 'android' ? (
     <GesturePressable {...pressableProps} />
   ) : (
     <Pressable {...pressableProps} />
