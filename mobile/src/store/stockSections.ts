@@ -2,7 +2,8 @@ import type { IsoDate } from '@yukgak/domain/dates';
 import type { Filing, NewsItem } from '@yukgak/domain/documents/feeds';
 import type { InvestorFlow } from '@yukgak/domain/documents/market';
 import type { DailyScore } from '@yukgak/domain/documents/scores';
-import type { HistoryPoint, StockHistory } from '@yukgak/domain/documents/stocks';
+import { decodeHistory, type StockHistory } from '@yukgak/domain/documents/stockHistory';
+import type { HistoryPoint } from '@yukgak/domain/documents/stocks';
 import type { UnknownAction } from '@reduxjs/toolkit';
 
 import { api, createQueryFn } from './api';
@@ -29,7 +30,7 @@ const stockSectionsApi = api.enhanceEndpoints({ addTagTypes: ['StockSection'] })
     getStockHistory: build.query<HistoryPoint[], Required<StockArgument>>({
       queryFn: createQueryFn(async ({ code }, { database }) => {
         const stockHistory = await database.getDocument<StockHistory>(`stockHistories/${code}`);
-        return stockHistory?.history ?? [];
+        return stockHistory ? decodeHistory(stockHistory.history) : [];
       }),
       providesTags: getStockTags,
     }),

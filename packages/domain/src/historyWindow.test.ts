@@ -1,11 +1,19 @@
 import { expect, test } from 'vitest';
 import type { HistoryPoint } from './documents/stocks';
-import { getScoreAxisRange, listHistoryDays } from './historyWindow';
+import { getHistoryStartDate, getScoreAxisRange, listHistoryDays } from './historyWindow';
 import { createParts } from './parts';
 
 function buildPoint(date: string): HistoryPoint {
   return { date, total: 50, parts: createParts(() => 50), close: 1000, isBackfilled: false };
 }
+
+test('the window counts back from today', () => {
+  expect(getHistoryStartDate('2026-11-27', '2026-11-30', 14)).toBe('2026-11-16');
+});
+
+test('the window of an outdated score counts back from its date', () => {
+  expect(getHistoryStartDate('2026-11-09', '2026-12-01', 14)).toBe('2026-10-26');
+});
 
 test('drops points before the start date', () => {
   const days = listHistoryDays(

@@ -1,5 +1,5 @@
 import { listTradingDays } from './calendar';
-import { addDays, type IsoDate } from './dates';
+import { addDays, countDaysBetween, type IsoDate } from './dates';
 import type { HistoryPoint } from './documents/stocks';
 import type { Region } from './markets';
 
@@ -7,6 +7,18 @@ export interface HistoryDay {
   date: IsoDate;
   /** Null for a trading day before the stock's history begins. */
   point: HistoryPoint | null;
+}
+
+/** Longer than any run of weekends and exchange holidays. */
+const MAXIMUM_SCORE_AGE_DAYS = 7;
+
+/**
+ * The window counts back from today, as the tier's limit does. A score that has stopped updating
+ * counts back from its own date, so that its chart does not run empty.
+ */
+export function getHistoryStartDate(scoreDate: IsoDate, today: IsoDate, dayCount: number): IsoDate {
+  const isCurrent = countDaysBetween(scoreDate, today) <= MAXIMUM_SCORE_AGE_DAYS;
+  return addDays(isCurrent ? today : scoreDate, -dayCount);
 }
 
 /**

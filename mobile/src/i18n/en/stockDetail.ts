@@ -77,6 +77,7 @@ export const stockDetail = {
     startsOn: 'Scores are kept from {{date}}.',
     notScored: 'This stock had no score on that day.',
     change: 'Change',
+    summaryLimit: 'Summaries go back {{dayCount}} days from today.',
     summaryFailed: 'Couldn’t load that day’s summary.',
     errorTitle: 'Couldn’t load the history',
   },
@@ -105,7 +106,7 @@ export const stockDetail = {
   },
   peers: {
     title: 'Industry peers',
-    position: '#{{position}} of {{stockCount}} in {{industry}}',
+    position: '#{{position}} of {{stockCount}}',
     empty: 'No other stock in this industry is ranked.',
     compare: 'Compare side by side',
     errorTitle: 'Couldn’t load the peers',

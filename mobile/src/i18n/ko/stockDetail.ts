@@ -77,6 +77,7 @@ export const stockDetail: typeof english = {
     startsOn: '점수는 {{date}}부터 기록했어요.',
     notScored: '이날은 점수가 없어요.',
     change: '변화',
+    summaryLimit: '요약은 최근 {{dayCount}}일까지 볼 수 있어요.',
     summaryFailed: '그날의 요약을 불러오지 못했어요.',
     errorTitle: '이력을 불러오지 못했어요',
   },
@@ -105,7 +106,7 @@ export const stockDetail: typeof english = {
   },
   peers: {
     title: '같은 업종',
-    position: '{{industry}} {{stockCount}}종목 중 {{position}}위',
+    position: '{{stockCount}}종목 중 {{position}}위',
     empty: '이 업종에는 순위에 든 다른 종목이 없어요.',
     compare: '나란히 비교하기',
     errorTitle: '같은 업종 종목을 불러오지 못했어요',

@@ -5,6 +5,8 @@ import { useFormat } from '../../components/useFormat';
 import { createUseStyles } from '../../theme/theme';
 import { spacing } from '../../theme/tokens';
 import { Text } from '../../ui/Text';
+import { useIsNarrowScreen } from '../../ui/useIsNarrowScreen';
+import { MAXIMUM_STOCK_COUNT } from './compareSlots';
 import type { ComparedStock } from './compareSlots';
 
 export interface ComparisonRow {
@@ -22,10 +24,12 @@ export function ComparisonTable({ comparedStocks, rows }: ComparisonTableProps):
   const styles = useStyles();
   const { getName } = useFormat();
   const names = comparedStocks.map(({ stock }) => getName(stock));
+  // Three stocks leave a narrow screen no room for a label column, so each label takes its own line.
+  const hasLabelColumn = !useIsNarrowScreen() || names.length < MAXIMUM_STOCK_COUNT;
   return (
     <View>
       <View aria-hidden style={styles.heading}>
-        <View style={styles.label} />
+        {hasLabelColumn && <View style={styles.cell} />}
         {comparedStocks.map(({ stock, color }) => (
           <Text
             key={stock.code}
@@ -47,7 +51,7 @@ export function ComparisonTable({ comparedStocks, rows }: ComparisonTableProps):
           accessibilityLabel={`${label}: ${cells.map(({ text }, index) => `${names[index]} ${text}`).join(', ')}`}
           style={styles.row}
         >
-          <Text size={13} color="secondary" style={styles.label}>
+          <Text size={13} color="secondary" style={hasLabelColumn ? styles.cell : styles.labelLine}>
             {label}
           </Text>
           {cells.map(({ text, isHighlighted }, index) => (
@@ -79,12 +83,13 @@ const useStyles = createUseStyles(({ colors }) => ({
   },
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     gap: spacing.xs,
     paddingVertical: spacing.md,
     borderTopWidth: 1,
     borderTopColor: colors.border,
   },
-  label: { flex: 1 },
+  labelLine: { width: '100%' },
   cell: { flex: 1 },
 }));

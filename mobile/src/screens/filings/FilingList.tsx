@@ -22,6 +22,7 @@ import { spacing } from '../../theme/tokens';
 import type { Action } from '../../ui/action';
 import { Banner } from '../../ui/Banner';
 import { EmptyState } from '../../ui/EmptyState';
+import { ListCell } from '../../ui/ListCell';
 import { SectionLabel } from '../../ui/SectionLabel';
 import { useContentPadding } from '../../ui/useContentPadding';
 import { useRefreshControl } from '../../ui/useRefreshControl';
@@ -128,6 +129,7 @@ export function FilingList({
         testID="filing-list"
         data={items}
         renderItem={renderItem}
+        CellRendererComponent={ListCell}
         keyExtractor={(item) => (typeof item === 'string' ? item : item.receiptNo)}
         getItemType={(item) => typeof item}
         maintainVisibleContentPosition={{ disabled: true }}

@@ -1,4 +1,5 @@
 import { skipToken } from '@reduxjs/toolkit/query';
+import { addDays } from '@yukgak/domain/dates';
 import type { IsoDate } from '@yukgak/domain/dates';
 import type { DailyScore } from '@yukgak/domain/documents/scores';
 import { useEffect, useState } from 'react';
@@ -7,8 +8,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useFormat } from '../../components/useFormat';
-import { useProUid } from '../../store/sessionHooks';
+import { useLimits, useProUid } from '../../store/sessionHooks';
 import { useGetDailyScoreQuery } from '../../store/stockSections';
+import { useToday } from '../../store/useToday';
 import { createUseStyles } from '../../theme/theme';
 import { radii, spacing } from '../../theme/tokens';
 import { Button } from '../../ui/Button';
@@ -30,9 +32,11 @@ export function DaySummaries({
   const styles = useStyles();
   const { localize, formatDate } = useFormat();
   const uid = useProUid();
+  const { historyDayCount } = useLimits();
+  const isReadable = date >= addDays(useToday(), -historyDayCount);
   const [debouncedDate, setDebouncedDate] = useState<IsoDate>();
   const query = useGetDailyScoreQuery(
-    debouncedDate === date ? { uid, code: latestScore.code, date } : skipToken,
+    isReadable && debouncedDate === date ? { uid, code: latestScore.code, date } : skipToken,
   );
 
   useEffect(() => {
@@ -40,41 +44,54 @@ export function DaySummaries({
     return () => clearTimeout(timer);
   }, [date]);
 
+  function renderDate(headingDate: IsoDate): ReactNode {
+    return (
+      <Text size={11} weight="semibold" color="muted">
+        {formatDate(headingDate)}
+      </Text>
+    );
+  }
+
   function renderSummary(score: DailyScore | null): ReactNode {
     return (
       <Text size={13}>{score ? localize(score.summary, score.summaryKo) : t('common:noData')}</Text>
     );
   }
 
-  function renderEarlierSummary(): ReactNode {
-    if (query.currentData !== undefined) return renderSummary(query.currentData);
-    if (!query.isError)
-      return PLACEHOLDER_WIDTHS.map((width) => (
-        <Skeleton key={width} width={width} style={styles.placeholder} />
-      ));
+  function renderNote(message: string): ReactNode {
     return (
-      <>
-        <Text size={13} color="muted">
-          {t('history.summaryFailed')}
-        </Text>
-        <Button variant="link" size="small" label={t('common:retry')} onPress={query.refetch} />
-      </>
+      <Text size={13} color="muted">
+        {message}
+      </Text>
     );
+  }
+
+  function renderEarlierSummary(): ReactNode {
+    if (!isReadable) return renderNote(t('history.summaryLimit', { dayCount: historyDayCount }));
+    if (query.currentData !== undefined) return renderSummary(query.currentData);
+    if (query.isError) {
+      return (
+        <>
+          {renderNote(t('history.summaryFailed'))}
+          <Button variant="link" size="small" label={t('common:retry')} onPress={query.refetch} />
+        </>
+      );
+    }
+    return PLACEHOLDER_WIDTHS.map((width) => (
+      <Skeleton key={width} width={width} style={styles.placeholder} />
+    ));
   }
 
   return (
     <View style={styles.row}>
-      {[
-        { date, summary: renderEarlierSummary() },
-        { date: latestScore.date, summary: renderSummary(latestScore) },
-      ].map((column, index) => (
-        <View key={index} style={styles.column}>
-          <Text size={11} weight="semibold" color="muted">
-            {formatDate(column.date)}
-          </Text>
-          {column.summary}
-        </View>
-      ))}
+      <View testID="earlier-summary" style={styles.column}>
+        {renderDate(date)}
+        {renderEarlierSummary()}
+      </View>
+      <View style={styles.column}>
+        {renderDate(latestScore.date)}
+        {renderSummary(latestScore)}
+      </View>
     </View>
   );
 }

@@ -27,7 +27,7 @@ export const DetailSections = memo(function DetailSections({
       {score && <HistorySection stock={stock} score={score} />}
       <KeyFiguresSection stock={stock} />
       <QuartersSection quarters={stock.quarters} />
-      {industryId && <PeersSection stock={stock} industryId={industryId} />}
+      {industryId && <PeersSection stock={stock} />}
       {stock.market !== 'US' && <FlowSection code={code} />}
       <FilingsSection code={code} />
       <NewsSection code={code} />

@@ -49,12 +49,14 @@ export function HistoryChart({ days, latestScore }: HistoryChartProps): ReactEle
         <Text size={12} color="secondary" style={styles.date}>
           {formatDate(date)}
         </Text>
-        <LegendItem
-          color="score"
-          label={point ? t('stock:score') : t('common:noData')}
-          value={point?.total}
-        />
-        {close && <LegendItem color="muted" label={t('history.close')} value={close} />}
+        <View style={styles.legend}>
+          <LegendItem
+            color="score"
+            label={point ? t('stock:score') : t('common:noData')}
+            value={point?.total}
+          />
+          {close && <LegendItem color="muted" label={t('history.close')} value={close} />}
+        </View>
       </View>
       <LineChart
         dates={days.map((day) => day.date)}
@@ -96,6 +98,12 @@ export function HistoryChart({ days, latestScore }: HistoryChartProps): ReactEle
 
 const styles = StyleSheet.create({
   card: { gap: spacing.md },
-  legend: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.md },
+  legend: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    maxWidth: '100%',
+    columnGap: spacing.md,
+  },
   date: { flexGrow: 1 },
 });

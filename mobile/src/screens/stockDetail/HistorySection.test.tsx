@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { getKoreanTime } from '@yukgak/domain/dates';
+import { encodeHistory } from '@yukgak/domain/documents/stockHistory';
 import type { HistoryPoint } from '@yukgak/domain/documents/stocks';
 import { createParts } from '@yukgak/domain/parts';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
@@ -23,7 +24,9 @@ const HISTORY = [
   buildPoint('2026-11-30', 80),
 ];
 const LONG_HISTORY = {
-  [`stockHistories/${CODE}`]: { history: [buildPoint('2026-10-02', 35), ...HISTORY] },
+  [`stockHistories/${CODE}`]: {
+    history: encodeHistory([buildPoint('2026-10-02', 35), ...HISTORY]),
+  },
 };
 
 async function renderChart(history: HistoryPoint[], options: RenderOptions = {}) {
@@ -65,6 +68,14 @@ test('only the day on which the finger settles has its summary read', async () =
   expect(database.requests.filter((request) => request.path.startsWith('dailyScores'))).toEqual([
     { method: 'getDocument', path },
   ]);
+});
+
+test('an outdated chart says that its summaries are past the tier’s window', async () => {
+  await renderChart(HISTORY, { time: getKoreanTime('2026-12-21', 9) });
+
+  await scrubTo(CHART_WIDTH / 3);
+
+  expect(screen.getByText('Summaries go back 14 days from today.')).toBeOnTheScreen();
 });
 
 test('a screen reader steps through the days', async () => {

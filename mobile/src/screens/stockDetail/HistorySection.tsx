@@ -1,8 +1,7 @@
 import { skipToken } from '@reduxjs/toolkit/query';
-import { addDays } from '@yukgak/domain/dates';
 import type { DailyScore } from '@yukgak/domain/documents/scores';
 import type { HistoryPoint, StockDocument } from '@yukgak/domain/documents/stocks';
-import { listHistoryDays } from '@yukgak/domain/historyWindow';
+import { getHistoryStartDate, listHistoryDays } from '@yukgak/domain/historyWindow';
 import { TIER_LIMITS } from '@yukgak/domain/limits';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
@@ -40,6 +39,7 @@ export function HistorySection({
   // Starting above every limit opens the tier's longest window, and follows a purchase or an expiry.
   const [chosenDayCount, setChosenDayCount] = useState(Infinity);
   const dayCount = Math.min(chosenDayCount, historyDayCount);
+  const startDate = getHistoryStartDate(score.date, today, dayCount);
   const needsLongHistory = dayCount > FREE_DAY_COUNT;
   const query = useGetStockHistoryQuery(
     needsLongHistory && uid ? { uid, code: stock.code } : skipToken,
@@ -59,10 +59,7 @@ export function HistorySection({
 
   function renderChart(history: HistoryPoint[]): ReactElement {
     return (
-      <HistoryChart
-        days={listHistoryDays(history, score.region, addDays(today, -dayCount))}
-        latestScore={score}
-      />
+      <HistoryChart days={listHistoryDays(history, score.region, startDate)} latestScore={score} />
     );
   }
 
@@ -97,4 +94,6 @@ export function HistorySection({
   );
 }
 
-const styles = StyleSheet.create({ label: { marginTop: spacing.md, marginBottom: spacing.xs } });
+const styles = StyleSheet.create({
+  label: { flexWrap: 'wrap', marginTop: spacing.md, marginBottom: spacing.xs },
+});

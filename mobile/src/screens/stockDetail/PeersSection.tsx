@@ -1,6 +1,5 @@
 import type { StockDocument } from '@yukgak/domain/documents/stocks';
 import { getRegion } from '@yukgak/domain/markets';
-import type { IndustryId } from '@yukgak/domain/markets';
 import { findIndustryPeers } from '@yukgak/domain/peers';
 import Columns2 from 'lucide-react-native/icons/columns-2';
 import type { ReactElement } from 'react';
@@ -10,7 +9,6 @@ import { useAppNavigation } from '../../app/routes';
 import { QueryView } from '../../components/QueryView';
 import { StockListSkeleton } from '../../components/StockListSkeleton';
 import { StockRow } from '../../components/StockRow';
-import { useFormat } from '../../components/useFormat';
 import { useOpenStock } from '../../components/useOpenStock';
 import { replaceQueryData } from '../../store/queryState';
 import { useScreener } from '../../store/screeners';
@@ -22,22 +20,14 @@ import { SectionNote } from './SectionNote';
 const PEER_COUNT = 4;
 const COMPARED_PEER_COUNT = 2;
 
-export function PeersSection({
-  stock,
-  industryId,
-}: {
-  stock: StockDocument;
-  industryId: IndustryId;
-}): ReactElement {
+export function PeersSection({ stock }: { stock: StockDocument }): ReactElement {
   const { t } = useTranslation('stockDetail');
-  const { getIndustryName } = useFormat();
   const navigation = useAppNavigation();
   const openStock = useOpenStock();
   const query = useScreener(getRegion(stock.market));
   const screener = query.currentData;
   const peers =
     screener === undefined ? undefined : findIndustryPeers(screener?.rows ?? [], stock, PEER_COUNT);
-  const industry = getIndustryName(industryId);
 
   function openCompare(peerCodes: string[]): void {
     navigation.navigate('Compare', {
@@ -54,9 +44,8 @@ export function PeersSection({
             ? t('peers.position', {
                 position: peers.position,
                 stockCount: peers.stockCount,
-                industry,
               })
-            : industry
+            : undefined
         }
       />
       <QueryView

@@ -47,7 +47,10 @@ export function QuarterBars({
               )}
             </View>
             <Text size={11} color="muted">
-              {t('quarters.period', { year: periodEnd.slice(0, 4), month: periodEnd.slice(5, 7) })}
+              {t('quarters.period', {
+                year: periodEnd.slice(0, 4),
+                month: Number(periodEnd.slice(5, 7)),
+              })}
             </Text>
             <Text
               size={11}

@@ -2,7 +2,7 @@ import type { StockDocument } from '@yukgak/domain/documents/stocks';
 import { CARD_COUNT, POOL_SIZE } from '@yukgak/domain/parts';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { StockPreview } from '../../app/routes';
 import { ChangeText } from '../../components/ChangeText';
@@ -14,9 +14,8 @@ import { Card } from '../../ui/Card';
 import { SectionLabel } from '../../ui/SectionLabel';
 import { Skeleton } from '../../ui/Skeleton';
 import { Text } from '../../ui/Text';
+import { useIsNarrowScreen } from '../../ui/useIsNarrowScreen';
 import { ScoreBasis } from './ScoreBasis';
-
-const NARROW_WINDOW_WIDTH = 360;
 
 interface ScoreCardProps {
   preview: StockPreview;
@@ -27,7 +26,7 @@ interface ScoreCardProps {
 export function ScoreCard({ preview, stock, isLoading }: ScoreCardProps): ReactElement | null {
   const { t } = useTranslation(['stockDetail', 'stock']);
   const { formatDate } = useFormat();
-  const { width } = useWindowDimensions();
+  const isNarrowScreen = useIsNarrowScreen();
   const { total, parts, delta, rank, market } = preview;
   if (typeof total !== 'number') return null;
 
@@ -64,7 +63,7 @@ export function ScoreCard({ preview, stock, isLoading }: ScoreCardProps): ReactE
           </Text>
         </View>
         <View style={styles.hexagon}>
-          <LabelledHexagon size={width < NARROW_WINDOW_WIDTH ? 132 : 104} parts={parts} />
+          <LabelledHexagon size={isNarrowScreen ? 132 : 104} parts={parts} />
         </View>
       </View>
       {score && <ScoreBasis score={score} />}

@@ -1,6 +1,6 @@
 import type { Filing } from '@yukgak/domain/documents/feeds';
 
-import { createFakeDatabase } from '../../testing/fakeDatabase';
+import { createTestServices } from '../../testing/createTestServices';
 import { buildFilingDocuments } from '../../testing/feedDocuments';
 import { buildFilingPageQueries, getFilingCursor } from './filings';
 import { queryMergedPage, splitInValues } from './paging';
@@ -9,7 +9,7 @@ import type { Page, PageCursor } from './paging';
 const CODES = Array.from({ length: 70 }, (_, index) => `C${index}`);
 
 async function readAllPages(documents: Record<string, Filing>): Promise<Filing[]> {
-  const database = createFakeDatabase(documents, { getTime: () => 0 });
+  const { database } = createTestServices({ documents });
   const criteria = {
     scope: { kind: 'stocks', codes: CODES },
     type: null,
