@@ -5,12 +5,8 @@ import {
   type Screener,
   type ScreenerRow,
 } from '@yukgak/domain/documents/screener';
-import type {
-  HistoryPoint,
-  Stock,
-  StockDocument,
-  StockHistory,
-} from '@yukgak/domain/documents/stocks';
+import { encodeHistory, type StockHistory } from '@yukgak/domain/documents/stockHistory';
+import type { HistoryPoint, Stock, StockDocument } from '@yukgak/domain/documents/stocks';
 import { TIER_LIMITS } from '@yukgak/domain/limits';
 import { CARD_COUNT } from '@yukgak/domain/parts';
 import { sort } from 'd3-array';
@@ -96,7 +92,7 @@ export function buildStockWrites(
       ...omit(stock, ['moverRank', 'revisionDirection']),
       history: history.filter((point) => point.date >= freeStartDate),
     };
-    const stockHistory: StockHistory = { code, date, history };
+    const stockHistory: StockHistory = { code, date, history: encodeHistory(history) };
     return [
       createWrite('stocks', code, stockDocument),
       createWrite('stockHistories', code, stockHistory),

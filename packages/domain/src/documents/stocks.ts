@@ -81,10 +81,3 @@ export interface StockDocument extends Stock {
   /** The free tier's window, oldest first. */
   history: HistoryPoint[];
 }
-
-/** `stockHistories/{code}`: the PRO window, oldest first. */
-export interface StockHistory {
-  code: string;
-  date: IsoDate;
-  history: HistoryPoint[];
-}
