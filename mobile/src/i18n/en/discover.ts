@@ -30,8 +30,8 @@ export const discover = {
       KR: 'Analysts’ profit estimates moved more than 1% in 4 weeks.',
       US: 'Analysts’ target prices moved more than 1% in 4 weeks.',
     },
-    KR: { up: 'Estimates up', down: 'Estimates down' },
-    US: { up: 'Target up', down: 'Target down' },
+    KR: { shortTitle: 'Estimates', up: 'Estimates up', down: 'Estimates down' },
+    US: { shortTitle: 'Targets', up: 'Target up', down: 'Target down' },
   },
   industry: 'Industry',
   market: {

@@ -32,8 +32,8 @@ export const discover: typeof english = {
       KR: '이익 추정치가 4주 동안 1% 넘게 바뀐 종목이에요.',
       US: '목표주가가 4주 동안 1% 넘게 바뀐 종목이에요.',
     },
-    KR: { up: '추정치 상향', down: '추정치 하향' },
-    US: { up: '목표가 상향', down: '목표가 하향' },
+    KR: { shortTitle: '컨센서스', up: '추정치 상향', down: '추정치 하향' },
+    US: { shortTitle: '컨센서스', up: '목표가 상향', down: '목표가 하향' },
   },
   industry: '업종',
   market: {

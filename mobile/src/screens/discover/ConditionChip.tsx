@@ -36,7 +36,7 @@ export function ConditionChip({
       ) : (
         <Chip
           label={label}
-          accessibilityLabel={selectedOption ? `${title}, ${label}` : title}
+          accessibilityLabel={label === title ? title : `${title}, ${label}`}
           trailingIcon={ChevronDown}
           onPress={() => setIsOpen(true)}
         />

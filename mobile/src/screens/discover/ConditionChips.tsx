@@ -6,7 +6,7 @@ import { filterByConditions, filterByRange } from '@yukgak/domain/screening/scre
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { SCREEN_PADDING } from '../../theme/tokens';
+import { SCREEN_PADDING, spacing } from '../../theme/tokens';
 import { useIsNarrowScreen } from '../../ui/useIsNarrowScreen';
 import { ConditionChip } from './ConditionChip';
 import { PartMinimumChips } from './PartMinimumChips';
@@ -67,7 +67,7 @@ export function ConditionChips({
 }
 
 const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', columnGap: 6 },
+  chips: { flexDirection: 'row', columnGap: spacing.xs },
   wrapped: { flexWrap: 'wrap' },
   singleRow: { paddingHorizontal: SCREEN_PADDING },
   scrollView: { marginHorizontal: -SCREEN_PADDING },

@@ -111,6 +111,16 @@ describe('the score range', () => {
     expect(screen.getByText('53 – 73')).toBeOnTheScreen();
   });
 
+  it('ignores a layout event that arrives after its row has left the range', async () => {
+    await renderDiscover();
+    const lastCell = screen.root.find(
+      (node) => typeof node.type === 'string' && node.props.index === 4,
+    );
+    const { onLayout } = lastCell.props;
+    await dragThumb('minimum', 80);
+    expect(() => onLayout({ nativeEvent: { layout: { width: 390, height: 60 } } })).not.toThrow();
+  });
+
   it('re-renders no row that stays in the range', async () => {
     await renderDiscover();
     // A render always gives a host element a new props object.
@@ -130,7 +140,7 @@ describe('the score range', () => {
 describe('conditions', () => {
   it('filters by revenue growth until its chip is removed', async () => {
     await renderDiscover();
-    await pressButton('Revenue growth');
+    await pressButton(/^Revenue growth/);
     await pressButton('Above 10%, 2 stocks');
     expect(listStockNames()).toEqual(['Alder', 'Cedar']);
 
@@ -165,7 +175,7 @@ describe('conditions', () => {
     const app = await renderDiscover();
     const requestCount = app.database.requests.length;
     await dragThumb('minimum', 61, 62);
-    await pressButton('Debt ratio');
+    await pressButton(/^Debt ratio/);
     await pressButton(/^Below 100%/);
     await pressButton('Market, Korea');
     await pressButton('US, 1 stock');
@@ -175,7 +185,7 @@ describe('conditions', () => {
 
   it('offers a reset when nothing matches', async () => {
     await renderDiscover();
-    await pressButton('Consensus');
+    await pressButton(/^Consensus/);
     await pressButton(/^Estimates down/);
     expect(screen.getByText('No stocks match — widen the range.')).toBeOnTheScreen();
 
@@ -218,6 +228,15 @@ describe('screens', () => {
 
     act(() => app.billing.setEntitlement(PRO_ENTITLEMENT));
     expect(screen.getByText('60 – 65')).toBeOnTheScreen();
+  });
+
+  it('keeps a typed name when the sheet is dismissed', async () => {
+    await renderDiscover();
+    await pressButton('Screens');
+    fireEvent.changeText(screen.getByLabelText('Save the current filters'), 'Draft');
+    await pressButton('Close');
+    await pressButton('Screens');
+    expect(screen.getByDisplayValue('Draft')).toBeOnTheScreen();
   });
 
   it('refuses to overwrite a screen of the same name', async () => {

@@ -61,6 +61,7 @@ export function useConditionMenus(
       {
         key: 'revisionDirection',
         title: t('consensus.title'),
+        shortTitle: t(`consensus.${region}.shortTitle`),
         description: t(`consensus.description.${region}`),
         isRemovable: true,
         options: (['up', 'down'] as const).map((value) => ({
