@@ -39,7 +39,9 @@ export function useFigureFormat(): FigureFormatter {
   ): string {
     if (yieldValue === 0) return MISSING_VALUE;
     if (yieldValue < 0) return negativeLabel;
-    return t('figures.multiple', { value: formatNumber(1 / yieldValue, { fractionDigits }) });
+    const multiple = 1 / yieldValue;
+    const value = formatNumber(multiple, { fractionDigits: multiple < 100 ? fractionDigits : 0 });
+    return t('figures.multiple', { value });
   }
 
   function formatMetric(metricId: MetricId, value: number): string {

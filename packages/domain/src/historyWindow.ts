@@ -10,15 +10,20 @@ export interface HistoryDay {
 }
 
 /** Longer than any run of weekends and exchange holidays. */
-const MAXIMUM_SCORE_AGE_DAYS = 7;
+const MAXIMUM_DOCUMENT_AGE_DAYS = 7;
 
 /**
- * The window counts back from today, as the tier's limit does. A score that has stopped updating
- * counts back from its own date, so that its chart does not run empty.
+ * The window counts back from today, as the tier's limit does, but never reaches past what the
+ * document stores. An outdated document keeps its whole window, so that its chart is not empty.
  */
-export function getHistoryStartDate(scoreDate: IsoDate, today: IsoDate, dayCount: number): IsoDate {
-  const isCurrent = countDaysBetween(scoreDate, today) <= MAXIMUM_SCORE_AGE_DAYS;
-  return addDays(isCurrent ? today : scoreDate, -dayCount);
+export function getHistoryStartDate(
+  documentDate: IsoDate,
+  today: IsoDate,
+  dayCount: number,
+): IsoDate {
+  const ageDays = countDaysBetween(documentDate, today);
+  const isCurrent = ageDays > 0 && ageDays <= MAXIMUM_DOCUMENT_AGE_DAYS;
+  return isCurrent ? addDays(today, -dayCount) : addDays(documentDate, 1 - dayCount);
 }
 
 /**

@@ -17,6 +17,7 @@ export const stockDetail = {
     last: 'Last score · {{date}}',
     rank: '#{{rank}} of {{stockCount}}',
     topPercent: 'top {{percent}}%',
+    unchanged: 'No change',
     unranked: 'Unranked',
   },
   riskFlags: {
@@ -54,7 +55,7 @@ export const stockDetail = {
     weight: 'Weight {{weight}}%',
     quarterEnded: 'quarter to {{date}}',
     asOf: 'as of {{date}}',
-    withinIndustry: 'within its industry',
+    withinIndustry: 'in industry',
     missing: 'no data, counts as 50',
     report: 'Report filed {{date}}',
     consolidated: 'consolidated',

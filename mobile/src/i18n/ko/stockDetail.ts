@@ -19,6 +19,7 @@ export const stockDetail: typeof english = {
     last: '마지막 점수 · {{date}}',
     rank: '{{stockCount}}종목 중 {{rank}}위',
     topPercent: '상위 {{percent}}%',
+    unchanged: '변동 없음',
     unranked: '순위 밖',
   },
   riskFlags: {

@@ -26,7 +26,7 @@ export const DetailSections = memo(function DetailSections({
       {score && <BreakdownSection stock={stock} score={score} />}
       {score && <HistorySection stock={stock} score={score} />}
       <KeyFiguresSection stock={stock} />
-      <QuartersSection quarters={stock.quarters} />
+      <QuartersSection stock={stock} />
       {industryId && <PeersSection stock={stock} />}
       {stock.market !== 'US' && <FlowSection code={code} />}
       <FilingsSection code={code} />

@@ -30,7 +30,10 @@ const LONG_HISTORY = {
 };
 
 async function renderChart(history: HistoryPoint[], options: RenderOptions = {}) {
-  const documents = { [`stocks/${CODE}`]: buildStockDocument({ history }), ...options.documents };
+  const documents = {
+    [`stocks/${CODE}`]: buildStockDocument({ history, date: history.at(-1)?.date }),
+    ...options.documents,
+  };
   const app = await renderScreen('StockDetail', { ...options, params: { code: CODE }, documents });
   fireEvent(screen.getByRole('adjustable'), 'layout', {
     nativeEvent: { layout: { width: CHART_WIDTH } },
@@ -73,7 +76,7 @@ test('only the day on which the finger settles has its summary read', async () =
 test('an outdated chart says that its summaries are past the tier’s window', async () => {
   await renderChart(HISTORY, { time: getKoreanTime('2026-12-21', 9) });
 
-  await scrubTo(CHART_WIDTH / 3);
+  await scrubTo(0);
 
   expect(screen.getByText('Summaries go back 14 days from today.')).toBeOnTheScreen();
 });

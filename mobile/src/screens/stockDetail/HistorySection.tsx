@@ -39,7 +39,7 @@ export function HistorySection({
   // Starting above every limit opens the tier's longest window, and follows a purchase or an expiry.
   const [chosenDayCount, setChosenDayCount] = useState(Infinity);
   const dayCount = Math.min(chosenDayCount, historyDayCount);
-  const startDate = getHistoryStartDate(score.date, today, dayCount);
+  const startDate = getHistoryStartDate(stock.date, today, dayCount);
   const needsLongHistory = dayCount > FREE_DAY_COUNT;
   const query = useGetStockHistoryQuery(
     needsLongHistory && uid ? { uid, code: stock.code } : skipToken,

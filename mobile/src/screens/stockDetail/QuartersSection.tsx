@@ -1,4 +1,4 @@
-import type { QuarterResult } from '@yukgak/domain/documents/stocks';
+import type { QuarterResult, StockDocument } from '@yukgak/domain/documents/stocks';
 import { formatPercent } from '@yukgak/domain/format';
 import { getYearOnYearChange } from '@yukgak/domain/quarterGrowth';
 import type { QuarterFigure } from '@yukgak/domain/quarterGrowth';
@@ -16,13 +16,15 @@ import { QuarterBars } from './QuarterBars';
 
 /** The newest quarter back to the same quarter a year earlier. */
 const SHOWN_QUARTER_COUNT = 5;
-const FIGURES: QuarterFigure[] = ['revenue', 'profit'];
 
-export function QuartersSection({ quarters }: { quarters: QuarterResult[] }): ReactElement | null {
+export function QuartersSection({ stock }: { stock: StockDocument }): ReactElement | null {
   const { t } = useTranslation('stockDetail');
+  const { quarters, isFinancial } = stock;
   const shownQuarters = quarters.slice(-SHOWN_QUARTER_COUNT);
   const newestQuarter = shownQuarters.at(-1);
-  const figures = FIGURES.filter((figure) =>
+  // A financial company's revenue includes gross trading gains, so it says little about growth.
+  const relevantFigures: QuarterFigure[] = isFinancial ? ['profit'] : ['revenue', 'profit'];
+  const figures = relevantFigures.filter((figure) =>
     shownQuarters.some((quarter) => quarter[figure] !== null),
   );
   if (!newestQuarter || figures.length === 0) return null;

@@ -57,7 +57,13 @@ export function ScoreCard({ preview, stock, isLoading }: ScoreCardProps): ReactE
               /100
             </Text>
           </View>
-          <ChangeText value={delta} size={14} />
+          {delta === 0 ? (
+            <Text size={12} color="muted">
+              {t('score.unchanged')}
+            </Text>
+          ) : (
+            <ChangeText value={delta} size={14} />
+          )}
           <Text size={12} color="secondary">
             {standings.join(' · ')}
           </Text>
