@@ -6,7 +6,7 @@ import type { AuthErrorCode } from '../../services/auth/authService';
 
 const SIGN_IN_TIMEOUT_MS = 15_000;
 
-export type DisplayedAuthErrorCode = Exclude<AuthErrorCode, 'cancelled'>;
+type DisplayedAuthErrorCode = Exclude<AuthErrorCode, 'cancelled'>;
 
 interface AuthRequest {
   isPending: boolean;

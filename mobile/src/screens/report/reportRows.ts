@@ -3,7 +3,7 @@ import type { MarkdownToJSX } from 'markdown-to-jsx/native';
 
 export type MarkdownNode = MarkdownToJSX.ASTNode;
 
-/** `intro` precedes the first section, and `footnote` follows the rule. The last three form cards. */
+/** `intro` precedes the first section, and `footnote` is a block quote. The last three form cards. */
 type RowKind = 'intro' | 'section' | 'footnote' | 'cardTitle' | 'paragraph' | 'listItem';
 
 export interface ReportRow {
@@ -39,8 +39,9 @@ function listRows(markdown: string): Omit<ReportRow, 'cardEdges'>[] {
         return [{ kind: node.level <= 2 ? 'section' : 'cardTitle', nodes: node.children }];
       case RuleType.unorderedList:
         return node.items.map((nodes) => ({ kind: 'listItem', nodes }));
+      case RuleType.blockQuote:
+        return [{ kind: 'footnote', nodes: node.children }];
       case RuleType.breakThematic:
-        paragraphKind = 'footnote';
         return [];
       default:
         return [
