@@ -1,11 +1,11 @@
-import { addDays, type IsoDate } from '@yukgak/domain/dates';
+import { addDays, type DateRange, type IsoDate } from '@yukgak/domain/dates';
 import { FILING_TYPES } from '@yukgak/domain/documents/feeds';
 import { range } from 'd3-array';
-import { groupBy, once } from 'es-toolkit';
+import { groupBy, isEqual, once, uniqWith } from 'es-toolkit';
 import { classifyFilingTitle } from '../../filings/classifyFilingTitle';
 import type { Security } from '../../sources/marketHistory';
 import type { FinancialReport, ReportPeriod } from '../../sources/openDart/financialReport';
-import type { KoreanFiling } from '../../sources/providers';
+import type { FilingsProvider, KoreanFiling } from '../../sources/providers';
 import { ensureInput, type Inputs } from '../inputs/inputStore';
 import { selectChangedFigures } from '../inputs/perShareFigures';
 import type { FactLookup, FactsByCode, StoredFacts } from '../inputs/stockFacts';
@@ -20,9 +20,15 @@ const MIN_FILING_DELAY_DAY_COUNT = 30;
 
 type ResultFiling = Inputs['resultFilings'][number];
 
+interface ReportRequest extends Pick<Security, 'code' | 'isFinancial'> {
+  corpCode: string;
+  periods: ReportPeriod[];
+  stored: StoredFacts;
+}
+
 export async function fetchKoreanFilings(
   { providers }: Run,
-  dateRange: { startDate: IsoDate; endDate: IsoDate },
+  dateRange: DateRange,
 ): Promise<KoreanFiling[]> {
   const filings = await Promise.all(
     KOREAN_MARKETS.map((market) => providers.filings.fetchFilings(market, dateRange)),
@@ -55,6 +61,37 @@ function listHistoryPeriods(date: IsoDate): ReportPeriod[] {
   );
 }
 
+function isReportStored(receiptNo: string, { reports }: StoredFacts): boolean {
+  return reports.some((report) => report.receiptNo === receiptNo);
+}
+
+/** One request for each period, with all the companies that need it. */
+async function fetchNewReports(
+  filings: FilingsProvider,
+  requests: ReportRequest[],
+): Promise<FactsByCode> {
+  const reportsByCode = new Map(
+    requests.map(({ code }): [string, FinancialReport[]] => [code, []]),
+  );
+  for (const period of uniqWith(
+    requests.flatMap(({ periods }) => periods),
+    isEqual,
+  )) {
+    const corpCodes = requests
+      .filter(({ periods }) => periods.some((other) => isEqual(other, period)))
+      .map(({ corpCode }) => corpCode);
+    for (const report of await filings.fetchReports(corpCodes, period)) {
+      const request = requests.find(({ corpCode }) => corpCode === report.corpCode);
+      if (!request || isReportStored(report.receiptNo, request.stored)) continue;
+      const lacksRevenue = !request.isFinancial && report.yearToDate.revenue === null;
+      reportsByCode
+        .get(request.code)
+        ?.push(lacksRevenue ? await filings.fetchMissingAmounts(report) : report);
+    }
+  }
+  return Object.fromEntries([...reportsByCode].map(([code, reports]) => [code, { reports }]));
+}
+
 /** The statements lag the filing list at times, so a filing is followed up for some days. */
 export async function collectReports(day: DayRun, companies: Security[]): Promise<StepResult> {
   const { providers, inputs, date } = day;
@@ -71,42 +108,19 @@ export async function collectReports(day: DayRun, companies: Security[]): Promis
   function listDuePeriods(code: string, stored: StoredFacts): ReportPeriod[] {
     if (stored.answeredDate === null) return listHistoryPeriods(date);
     return (filingsByCode[code] ?? [])
-      .filter(({ receiptNo }) => !stored.reports.some((report) => report.receiptNo === receiptNo))
+      .filter(({ receiptNo }) => !isReportStored(receiptNo, stored))
       .flatMap(({ reportPeriods }) => reportPeriods);
   }
 
-  async function fetchPeriods(stocks: Security[], getStored: FactLookup): Promise<FactsByCode> {
-    const reportsByCode: Record<string, { reports: FinancialReport[] }> = {};
-    const requests: { stock: Security; corpCode: string; period: ReportPeriod }[] = [];
-    for (const stock of stocks) {
-      const { code } = stock;
+  async function fetchBatch(stocks: Security[], getStored: FactLookup): Promise<FactsByCode> {
+    const requests: ReportRequest[] = [];
+    for (const { code, isFinancial } of stocks) {
       const corpCode = filingsByCode[code]?.[0]?.corpCode ?? (await fetchCorpCodes())[code];
       if (!corpCode) continue;
-      reportsByCode[code] = { reports: [] };
-      const periods = listDuePeriods(code, getStored(code));
-      requests.push(...periods.map((period) => ({ stock, corpCode, period })));
+      const stored = getStored(code);
+      requests.push({ code, corpCode, isFinancial, stored, periods: listDuePeriods(code, stored) });
     }
-
-    const groups = groupBy(requests, ({ period }) => `${period.year}/${period.fiscalQuarter}`);
-    for (const [first, ...others] of Object.values(groups)) {
-      if (!first) continue;
-      const stocksByCorpCode = new Map(
-        [first, ...others].map((item) => [item.corpCode, item.stock]),
-      );
-      const reports = await providers.filings.fetchReports(
-        [...stocksByCorpCode.keys()],
-        first.period,
-      );
-      for (const report of reports) {
-        const stock = stocksByCorpCode.get(report.corpCode);
-        if (!stock || isStored(report, getStored(stock.code))) continue;
-        const lacksRevenue = !stock.isFinancial && report.yearToDate.revenue === null;
-        reportsByCode[stock.code]?.reports.push(
-          lacksRevenue ? await providers.filings.fetchMissingAmounts(report) : report,
-        );
-      }
-    }
-    return reportsByCode;
+    return fetchNewReports(providers.filings, requests);
   }
 
   return runStockStep(day, {
@@ -114,12 +128,8 @@ export async function collectReports(day: DayRun, companies: Security[]): Promis
     stocks: companies,
     batchSize: REPORT_BATCH_SIZE,
     isDue: ({ code }, stored) => listDuePeriods(code, stored).length > 0,
-    fetchFacts: fetchPeriods,
+    fetchFacts: fetchBatch,
   });
-}
-
-function isStored({ receiptNo }: FinancialReport, { reports }: StoredFacts): boolean {
-  return reports.some((report) => report.receiptNo === receiptNo);
 }
 
 export function collectPerShareFigures(
