@@ -5,7 +5,7 @@ import { ROOT_DIRECTORY } from '../paths';
 import { LOOPBACK_HOST, type DevPorts } from '../ports';
 import { getMetadataEnvironment } from './loopback';
 
-export type EmulatorName = 'auth' | 'firestore' | 'functions';
+type EmulatorName = 'auth' | 'firestore' | 'functions';
 
 export interface EmulatorProject {
   emulatorNames: EmulatorName[];

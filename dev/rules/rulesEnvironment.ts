@@ -9,7 +9,7 @@ import { ROOT_DIRECTORY } from '../paths';
 
 /** Each role but `guest` is also that user's uid. */
 export const ROLES = ['guest', 'free', 'other', 'pro', 'expired', 'deleted'] as const;
-export type Role = (typeof ROLES)[number];
+type Role = (typeof ROLES)[number];
 
 type Documents = Record<string, Record<string, unknown>>;
 

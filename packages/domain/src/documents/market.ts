@@ -16,7 +16,7 @@ export const MARKET_INDEX_COMPONENT_IDS = {
 export type MarketIndexId = keyof typeof MARKET_INDEX_COMPONENT_IDS;
 
 /** The available components of one index, each 0–100. */
-export type MarketIndexComponents<TId extends MarketIndexId> = Partial<
+type MarketIndexComponents<TId extends MarketIndexId> = Partial<
   Record<(typeof MARKET_INDEX_COMPONENT_IDS)[TId][number], number>
 >;
 
