@@ -1,5 +1,6 @@
+import { useEffect } from 'react';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { AppState, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import type { ToastConfig, ToastConfigParams } from 'react-native-toast-message';
@@ -22,6 +23,15 @@ const TOAST_CONFIG: ToastConfig = {
 export function ToastHost(): ReactElement {
   const { bottom } = useSafeAreaInsets();
   const styles = useStyles();
+
+  useEffect(() => {
+    // Timers stop in the background and the process may be killed there, so `onHide` runs now.
+    const subscription = AppState.addEventListener('change', (status) => {
+      if (status === 'background') Toast.hide();
+    });
+    return () => subscription.remove();
+  }, []);
+
   return (
     <View style={styles.layer}>
       <Toast

@@ -24,6 +24,7 @@ import { spacing } from '../../theme/tokens';
 import { Card } from '../../ui/Card';
 import { Divider } from '../../ui/Divider';
 import { EmptyState } from '../../ui/EmptyState';
+import { ListCell } from '../../ui/ListCell';
 import { SectionLabel } from '../../ui/SectionLabel';
 import { useContentPadding } from '../../ui/useContentPadding';
 import { useRefreshControl } from '../../ui/useRefreshControl';
@@ -59,6 +60,7 @@ export function AlertList({ uid }: { uid: string }): ReactElement {
         keyExtractor={({ code }) => code}
         renderItem={({ item }) => <AlertRow alert={item} onEdit={setEditedAlert} />}
         ItemSeparatorComponent={Divider}
+        CellRendererComponent={ListCell}
         contentContainerStyle={useContentPadding()}
         refreshControl={useRefreshControl(query.refetch)}
         ListHeaderComponent={

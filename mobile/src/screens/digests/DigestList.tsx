@@ -17,6 +17,7 @@ import { replaceQueryData } from '../../store/queryState';
 import { spacing } from '../../theme/tokens';
 import { Card } from '../../ui/Card';
 import { EmptyState } from '../../ui/EmptyState';
+import { ListCell } from '../../ui/ListCell';
 import { useContentPadding } from '../../ui/useContentPadding';
 import { useRefreshControl } from '../../ui/useRefreshControl';
 import { DigestCard } from './DigestCard';
@@ -38,6 +39,7 @@ export function DigestList({ uid }: { uid: string }): ReactElement {
         renderItem={({ item }) => <DigestCard digest={item} />}
         onEndReached={() => hasNextPage && !isFetching && void fetchNextPage()}
         maintainVisibleContentPosition={{ disabled: true }}
+        CellRendererComponent={ListCell}
         contentContainerStyle={useContentPadding()}
         refreshControl={useRefreshControl(query.refetch)}
         ListHeaderComponent={

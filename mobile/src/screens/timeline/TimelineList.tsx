@@ -21,6 +21,7 @@ import { useGetTimelineInfiniteQuery } from '../../store/timeline';
 import { useToday } from '../../store/useToday';
 import { useWatchedCodes } from '../../store/watchlistHooks';
 import { EmptyState } from '../../ui/EmptyState';
+import { ListCell } from '../../ui/ListCell';
 import { SectionLabel } from '../../ui/SectionLabel';
 import { useContentPadding } from '../../ui/useContentPadding';
 import { useRefreshControl } from '../../ui/useRefreshControl';
@@ -52,6 +53,7 @@ export function TimelineList({ uid }: { uid: string }): ReactElement {
           <TimelineRow change={item} isFirstOfDate={item.date !== changes?.[index - 1]?.date} />
         )}
         onEndReached={() => hasNextPage && !isFetching && void fetchNextPage()}
+        CellRendererComponent={ListCell}
         contentContainerStyle={useContentPadding()}
         refreshControl={useRefreshControl(query.refetch)}
         ListEmptyComponent={

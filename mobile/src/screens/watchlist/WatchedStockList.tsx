@@ -19,6 +19,7 @@ import { useStocksByCode } from '../../store/useStocksByCode';
 import { useWatchlist } from '../../store/watchlistHooks';
 import { spacing } from '../../theme/tokens';
 import { EmptyState } from '../../ui/EmptyState';
+import { ListCell } from '../../ui/ListCell';
 import { useContentPadding } from '../../ui/useContentPadding';
 import { useRefreshControl } from '../../ui/useRefreshControl';
 import { ProLinks } from './ProLinks';
@@ -62,6 +63,7 @@ export function WatchedStockList({ uid }: { uid: string }): ReactElement {
         )}
         ItemSeparatorComponent={RowSeparator}
         maintainVisibleContentPosition={{ disabled: true }}
+        CellRendererComponent={ListCell}
         contentContainerStyle={useContentPadding()}
         refreshControl={useRefreshControl(query.refetch)}
         ListHeaderComponent={

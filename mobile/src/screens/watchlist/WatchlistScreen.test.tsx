@@ -4,6 +4,7 @@ import type { ScoreDelta } from '@yukgak/domain/documents/scores';
 import type { Digest, InboxNotification } from '@yukgak/domain/documents/users';
 import { buildScreenerRow } from '@yukgak/domain/testing/buildScreenerRow';
 import { millisecondsInDay } from 'date-fns/constants';
+import { AppState } from 'react-native';
 
 import { BillingError } from '../../services/billing/billingService';
 import { buildScreener, SCORE_DATE, TEST_TIME } from '../../testing/documents';
@@ -83,6 +84,15 @@ describe('Watchlist', () => {
     expect(screen.getByText('Star a stock to watch it.')).toBeOnTheScreen();
     expect(database.documents.has(WATCH_PATH)).toBe(true);
     await advanceTime(6000);
+    expect(database.documents.has(WATCH_PATH)).toBe(false);
+  });
+
+  test('deletes at once when the app goes to the background', async () => {
+    const addEventListener = jest.mocked(AppState.addEventListener).mockClear();
+    const { database } = await renderScreen('Watchlist', FREE);
+    await removeFirstStock();
+    act(() => addEventListener.mock.calls.forEach(([, listener]) => listener('background')));
+    await advanceTime();
     expect(database.documents.has(WATCH_PATH)).toBe(false);
   });
 
