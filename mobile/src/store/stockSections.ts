@@ -12,14 +12,14 @@ import { buildNewsQuery, buildStockFlowsQuery } from './queries/stockFeeds';
 
 interface StockArgument {
   code: string;
-  /** Set for data that only PRO may read, so that it leaves the cache on sign-out. */
-  uid?: string | null;
+  /** The PRO user who read the data, so that it leaves the cache on sign-out; otherwise null. */
+  uid: string | null;
 }
 
 function getStockTags(
   _result: unknown,
   _error: unknown,
-  { code }: StockArgument,
+  { code }: { code: string },
 ): { type: 'StockSection'; id: string }[] {
   return [{ type: 'StockSection', id: code }];
 }
@@ -27,34 +27,31 @@ function getStockTags(
 /** What Stock Detail reads besides `stocks/{code}`. */
 const stockSectionsApi = api.enhanceEndpoints({ addTagTypes: ['StockSection'] }).injectEndpoints({
   endpoints: (build) => ({
-    getStockHistory: build.query<HistoryPoint[], Required<StockArgument>>({
+    getStockHistory: build.query<HistoryPoint[], StockArgument>({
       queryFn: createQueryFn(async ({ code }, { database }) => {
         const stockHistory = await database.getDocument<StockHistory>(`stockHistories/${code}`);
         return stockHistory ? decodeHistory(stockHistory.history) : [];
       }),
       providesTags: getStockTags,
     }),
-    getDailyScore: build.query<DailyScore | null, Required<StockArgument> & { date: IsoDate }>({
+    getDailyScore: build.query<DailyScore | null, StockArgument & { date: IsoDate }>({
       queryFn: createQueryFn(({ code, date }, { database }) =>
         database.getDocument<DailyScore>(`dailyScores/${code}_${date}`),
       ),
     }),
-    getStockFlows: build.query<InvestorFlow[], Required<StockArgument>>({
+    getStockFlows: build.query<InvestorFlow[], StockArgument>({
       queryFn: createQueryFn(({ code }, { database }) =>
         database.queryDocuments<InvestorFlow>(buildStockFlowsQuery(code)),
       ),
       providesTags: getStockTags,
     }),
-    getRecentFilings: build.query<
-      Filing[],
-      Required<StockArgument> & { startDate: IsoDate | null }
-    >({
+    getRecentFilings: build.query<Filing[], StockArgument & { startDate: IsoDate | null }>({
       queryFn: createQueryFn(({ code, startDate }, { database }) =>
         database.queryDocuments<Filing>(buildRecentFilingsQuery(code, startDate)),
       ),
       providesTags: getStockTags,
     }),
-    getNews: build.query<NewsItem[], StockArgument>({
+    getNews: build.query<NewsItem[], { code: string }>({
       queryFn: createQueryFn(({ code }, { database }) =>
         database.queryDocuments<NewsItem>(buildNewsQuery(code)),
       ),

@@ -16,7 +16,7 @@ import { ScreenHeader } from '../../ui/ScreenHeader';
 import { showToast } from '../../ui/toast';
 
 interface DetailHeaderProps {
-  /** Undefined until the code is known to be a stock. */
+  /** While undefined, the header has no actions. */
   preview: StockPreview | undefined;
   stock: StockDocument | undefined;
   /** The name takes the space of Compare and Share once it has scrolled out of the page. */

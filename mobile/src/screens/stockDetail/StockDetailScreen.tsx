@@ -16,6 +16,7 @@ import { spacing } from '../../theme/tokens';
 import { Banner } from '../../ui/Banner';
 import { EmptyState } from '../../ui/EmptyState';
 import { Screen } from '../../ui/Screen';
+import { ScreenHeader } from '../../ui/ScreenHeader';
 import { ScrollContent } from '../../ui/ScrollContent';
 import { DetailHeader } from './DetailHeader';
 import { DetailSections } from './DetailSections';
@@ -64,7 +65,7 @@ export function StockDetailScreen({ route, navigation }: ScreenProps<'StockDetai
   if (isUnknownCode) {
     return (
       <Screen>
-        <DetailHeader preview={undefined} stock={undefined} isTitleVisible={false} />
+        <ScreenHeader />
         <ScrollContent onRefresh={query.refetch}>
           <EmptyState
             icon={SearchX}
@@ -79,7 +80,11 @@ export function StockDetailScreen({ route, navigation }: ScreenProps<'StockDetai
 
   return (
     <Screen>
-      <DetailHeader preview={preview} stock={stock} isTitleVisible={isTitleVisible} />
+      <DetailHeader
+        preview={hasPainted ? preview : undefined}
+        stock={stock}
+        isTitleVisible={isTitleVisible}
+      />
       <OfflineBanner query={query} date={stock?.date} />
       <ScrollContent
         onRefresh={refreshStock}

@@ -7,7 +7,7 @@ import { splitInValues } from './paging';
 import type { PageCursor } from './paging';
 
 const PAGE_SIZE = 30;
-export const RECENT_FILING_COUNT = 5;
+const RECENT_FILING_COUNT = 5;
 
 export type FilingScope =
   { kind: 'pool' | 'all'; region: Region } | { kind: 'stocks'; codes: readonly string[] };
