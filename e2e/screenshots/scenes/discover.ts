@@ -21,6 +21,11 @@ test('Discover', async ({ page, text: { discover }, captureScene }) => {
   await page.getByLabel(discover.screens.nameLabel).fill(discover.revenueGrowthAbove.title);
   await getButtonByPrefix(page, discover.screens.save).click();
   await captureScene('discover-screens');
+  await getButtonByPrefix(
+    page,
+    discover.screens.delete.replace('{{name}}', discover.revenueGrowthAbove.title),
+  ).click();
+  await getButtonByPrefix(page, discover.screens.undo).click();
   await getButtonByPrefix(page, discover.presets.lowValuation.name).click();
 
   await getButtonByPrefix(page, discover.parts.title).click();
