@@ -15,7 +15,7 @@ const ERROR_CODES: Record<CallableErrorReason, FunctionsErrorCode> = {
 };
 
 /** An error that the app explains to the user, by its `reason`. */
-export function createRefusal(reason: CallableErrorReason, message: string): HttpsError {
+export function createCallableError(reason: CallableErrorReason, message: string): HttpsError {
   return new HttpsError(ERROR_CODES[reason], message, { reason });
 }
 

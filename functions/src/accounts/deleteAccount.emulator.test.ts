@@ -21,7 +21,7 @@ async function createDependencies() {
   for (const userId of ['owner', 'other']) {
     await Promise.all(listUserPaths(userId).map((path) => firestore.doc(path).set({ userId })));
   }
-  const auth = { deleteUsers: vi.fn().mockResolvedValue({ errors: [] }) };
+  const auth = { deleteUser: vi.fn() };
   return { firestore, auth, clock: () => CURRENT_TIME };
 }
 
@@ -63,5 +63,11 @@ test('keeps the auth user while its documents remain', async () => {
   const dependencies = await createDependencies();
   vi.spyOn(dependencies.firestore, 'recursiveDelete').mockRejectedValueOnce(new Error('crash'));
   await expect(deleteAccount(dependencies, CALLER)).rejects.toThrow('crash');
-  expect(dependencies.auth.deleteUsers).not.toHaveBeenCalled();
+  expect(dependencies.auth.deleteUser).not.toHaveBeenCalled();
+});
+
+test('rejects when the auth user cannot be deleted', async () => {
+  const dependencies = await createDependencies();
+  dependencies.auth.deleteUser.mockRejectedValueOnce(new Error('quota exceeded'));
+  await expect(deleteAccount(dependencies, CALLER)).rejects.toThrow('quota exceeded');
 });

@@ -1,12 +1,12 @@
 import { RECENT_SIGN_IN_SECONDS } from '@yukgak/domain/callables';
 import { addSchemaVersion } from '@yukgak/domain/documents/stored';
 import { millisecondsInWeek } from 'date-fns/constants';
-import type { Auth } from 'firebase-admin/auth';
+import { FirebaseAuthError, type Auth } from 'firebase-admin/auth';
 import { Timestamp, type Firestore } from 'firebase-admin/firestore';
 import { getEntitlementReference } from '../billing/entitlements';
 import { queryUserReceipts } from '../billing/receipts';
 import type { Clock } from '../dependencies';
-import { createRefusal, type Caller } from './callableRequests';
+import { createCallableError, type Caller } from './callableRequests';
 import { getTombstoneReference } from './tombstones';
 
 /** Far longer than an ID token or a job lives. A TTL policy then removes the tombstone. */
@@ -14,8 +14,17 @@ const TOMBSTONE_LIFETIME = millisecondsInWeek;
 
 interface DeletionDependencies {
   firestore: Firestore;
-  auth: Pick<Auth, 'deleteUsers'>;
+  auth: Pick<Auth, 'deleteUser'>;
   clock: Clock;
+}
+
+/** `deleteUsers` would accept a missing user too, but a project may call it only once a second. */
+async function deleteAuthUser(auth: DeletionDependencies['auth'], uid: string): Promise<void> {
+  try {
+    await auth.deleteUser(uid);
+  } catch (error) {
+    if (!(error instanceof FirebaseAuthError && error.code === 'auth/user-not-found')) throw error;
+  }
 }
 
 /** Every step is idempotent, so a call that was interrupted is completed by calling again. */
@@ -24,7 +33,7 @@ export async function deleteAccount(
   { uid, signedInAt }: Caller,
 ): Promise<void> {
   if (clock() - signedInAt > RECENT_SIGN_IN_SECONDS * 1000) {
-    throw createRefusal(
+    throw createCallableError(
       'recentSignInRequired',
       `deleteAccount requires a sign-in within the last ${RECENT_SIGN_IN_SECONDS} seconds.`,
     );
@@ -38,7 +47,5 @@ export async function deleteAccount(
   await Promise.all(receipts.docs.map((receipt) => receipt.ref.delete()));
   await getEntitlementReference(firestore, uid).delete();
 
-  // Unlike deleteUser, deleteUsers counts a missing user as deleted.
-  const [failure] = (await auth.deleteUsers([uid])).errors;
-  if (failure) throw failure.error;
+  await deleteAuthUser(auth, uid);
 }

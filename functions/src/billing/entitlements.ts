@@ -6,7 +6,7 @@ import {
   type Firestore,
   type Transaction,
 } from 'firebase-admin/firestore';
-import { createRefusal } from '../accounts/callableRequests';
+import { createCallableError } from '../accounts/callableRequests';
 import { getTombstoneReference } from '../accounts/tombstones';
 
 export function getEntitlementReference(firestore: Firestore, uid: string): DocumentReference {
@@ -24,7 +24,7 @@ export async function extendEntitlement(
   expiresAt: number,
 ): Promise<number> {
   if ((await transaction.get(getTombstoneReference(firestore, uid))).exists) {
-    throw createRefusal('accountDeleted', `The account ${uid} has been deleted.`);
+    throw createCallableError('accountDeleted', `The account ${uid} has been deleted.`);
   }
   const reference = getEntitlementReference(firestore, uid);
   const storedExpiry: Timestamp | undefined = (await transaction.get(reference)).get('expiresAt');

@@ -2,7 +2,7 @@ import type { Callables } from '@yukgak/domain/callables';
 import { addSchemaVersion } from '@yukgak/domain/documents/stored';
 import type { Firestore } from 'firebase-admin/firestore';
 import { z } from 'zod';
-import { createRefusal } from '../accounts/callableRequests';
+import { createCallableError } from '../accounts/callableRequests';
 import type { ReceiptVerifier } from '../dependencies';
 import { extendEntitlement } from './entitlements';
 import { getReceiptReference } from './receipts';
@@ -25,16 +25,16 @@ export async function verifyPurchase(
   receipt: string,
 ): Promise<Callables['verifyPurchase']['response']> {
   if (!receiptVerifier)
-    throw createRefusal('purchasesUnavailable', 'No receiptVerifier is configured.');
+    throw createCallableError('purchasesUnavailable', 'No receiptVerifier is configured.');
   const subscription = await receiptVerifier.verifyReceipt(receipt);
   if (!subscription)
-    throw createRefusal('invalidReceipt', 'The store does not recognize the receipt.');
+    throw createCallableError('invalidReceipt', 'The store does not recognize the receipt.');
 
   return firestore.runTransaction(async (transaction) => {
     const receiptReference = getReceiptReference(firestore, subscription.subscriptionId);
     const storedReceipt = await transaction.get(receiptReference);
     if (storedReceipt.exists && storedReceipt.get('userId') !== uid) {
-      throw createRefusal('receiptInUse', 'The receipt belongs to another account.');
+      throw createCallableError('receiptInUse', 'The receipt belongs to another account.');
     }
     const expiresAt = await extendEntitlement(firestore, transaction, uid, subscription.expiresAt);
     transaction.set(receiptReference, addSchemaVersion({ userId: uid }));
