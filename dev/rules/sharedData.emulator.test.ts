@@ -53,6 +53,8 @@ const DOCUMENTS = [
   ['receipts/1', { userId: 'pro' }, NOBODY],
   ['deletedUsers/deleted', {}, NOBODY],
   ['jobCheckpoints/1', {}, NOBODY],
+  ['scoredDays/KR_2026-11-30', {}, NOBODY],
+  ['inputs/KR/prices/2026-11-30', {}, NOBODY],
 ];
 
 // Collection, filter, and the roles that may run the query.
