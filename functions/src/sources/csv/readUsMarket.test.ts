@@ -38,6 +38,17 @@ it("dates a balance sheet by the fiscal quarter's own end", () => {
   ]);
 });
 
+it('drops an EPS that is on the share count of before a split', () => {
+  const earnings = `ticker,period_end,revenue,operating_profit,net_income,eps
+    BRK.B,2025-09-30,900,,300,3.1
+    BRK.B,2025-12-31,900,,200,160
+    BRK.B,2026-03-31,900,,10,-0.1
+    BRK.B,2026-06-30,900,,250,2.5`;
+  const directory = writeCsvDirectory({ ...FILES, 'us_earnings_quarterly.csv': earnings });
+  const [{ perShareFigures }] = readUsMarket(directory).securities;
+  expect(perShareFigures.map(({ eps }) => eps)).toEqual([3.1, null, -0.1, 2.5]);
+});
+
 it.each([
   ['Information Technology', 'Semiconductors', 'semiconductors', false],
   ['Information Technology', 'Technology Distributors', 'itHardware', false],

@@ -1,5 +1,5 @@
 import { addDays, type IsoDate } from '@yukgak/domain/dates';
-import { greatest, group, max } from 'd3-array';
+import { greatest, group, max, median, sort } from 'd3-array';
 import { uniqBy } from 'es-toolkit';
 import { cleanCompanyName } from '../listing/companyNames';
 import type {
@@ -25,6 +25,10 @@ const BALANCE_SHEET_UNIT = 1e6;
 const QUARTER_DAY_COUNT = 91;
 /** A quarter of a 52- or 53-week year can end this many days after the calendar quarter. */
 const QUARTER_END_TOLERANCE_DAYS = 7;
+/** EPS and net income per share differ somewhat anyway, through preferred and minority interests. */
+const EPS_TOLERANCE = { ratio: 2, usd: 1 };
+
+type EarningsRow = CsvRow<typeof US_EARNINGS>;
 
 function groupByTicker<TRow extends { ticker: string }>(rows: TRow[]): Map<string, TRow[]> {
   return group(rows, (row) => row.ticker);
@@ -57,6 +61,22 @@ function createPrices(rows: CsvRow<typeof US_PRICES>[]): DailyPrice[] {
     tradingValue: close * volume,
     marketCap: null,
   }));
+}
+
+/**
+ * Across a split, the file mixes EPS on two share counts, and its fourth quarter subtracts one from
+ * the other. An EPS that is far from net income over the recent share count becomes unknown.
+ */
+function removeInconsistentEps(rows: EarningsRow[]): EarningsRow[] {
+  const recentRows = sort(rows, (row) => row.period_end).slice(-4);
+  const shareCount = median(recentRows, (row) => (row.net_income ?? NaN) / (row.eps || NaN));
+  return rows.map((row) => {
+    const eps = row.eps ?? NaN;
+    const expectedEps = (row.net_income ?? NaN) / (shareCount ?? NaN);
+    const smallerEps = Math.min(Math.abs(eps), Math.abs(expectedEps));
+    const tolerance = Math.max(EPS_TOLERANCE.ratio * smallerEps, EPS_TOLERANCE.usd);
+    return Math.abs(eps - expectedEps) > tolerance ? { ...row, eps: null } : row;
+  });
 }
 
 /** Balance sheets are labelled by calendar quarter; the income statement has the fiscal date. */
@@ -92,7 +112,7 @@ export function readUsMarket(directory: string): MarketHistory {
   const splitBasisDate = max(priceRows, (row) => row.date) ?? '';
 
   const securities = listing.map(createSecurity).map((security) => {
-    const quarters = (earnings.get(security.code) ?? []).map((row) => ({
+    const quarters = removeInconsistentEps(earnings.get(security.code) ?? []).map((row) => ({
       eps: row.eps,
       statement: createIncomeStatement(createLaggedReport(row.period_end, 'USD'), row, 1),
     }));
