@@ -1,13 +1,11 @@
 import type { Industry } from '@yukgak/domain/documents/market';
 import { INDUSTRY_IDS, INDUSTRY_NAMES } from '@yukgak/domain/markets';
 import { mean } from 'd3-array';
-import { round } from 'es-toolkit';
+import { roundTo, toNullable } from './numbers';
 import { hasCurrentScore, type ScoredDay } from './scoredDay';
 
 function computeRoundedMean(values: (number | undefined)[]): number | null {
-  const value = mean(values);
-  // Adding zero turns a negative zero into zero.
-  return value === undefined ? null : round(value, 1) + 0;
+  return toNullable(roundTo(mean(values) ?? NaN, 1));
 }
 
 /**

@@ -30,7 +30,7 @@ interface MetricFormula {
   /** Revenue and leverage describe a bank or a broker falsely. */
   excludesFinancials?: true;
   /** Any result that is not finite means that the metric is missing. */
-  compute(facts: StockFacts): number;
+  computeValue(facts: StockFacts): number;
 }
 
 export const AVERAGE_SESSION_COUNT = 120;
@@ -52,49 +52,51 @@ function getComparableAssets({ statements }: StockFacts): number {
 export const METRIC_FORMULAS: Record<MetricId, MetricFormula> = {
   profitRevision4w: {
     input: 'estimates',
-    compute: ({ estimates, marketCap }) => computeRevision(estimates?.forwardOver4Weeks, marketCap),
+    computeValue: ({ estimates, marketCap }) =>
+      computeRevision(estimates?.forwardOver4Weeks, marketCap),
   },
   profitRevision12w: {
     input: 'estimates',
-    compute: ({ estimates, marketCap }) =>
+    computeValue: ({ estimates, marketCap }) =>
       computeRevision(estimates?.forwardOver12Weeks, marketCap),
   },
   targetRevision4w: {
     input: 'targetPrice',
-    compute: ({ targetPrice, targetPriceFourWeeksAgo }) =>
+    computeValue: ({ targetPrice, targetPriceFourWeeksAgo }) =>
       (targetPrice?.value ?? NaN) / (targetPriceFourWeeksAgo?.value ?? NaN) - 1,
   },
   profitAcceleration: {
     input: 'incomeStatement',
-    compute: (facts) =>
+    computeValue: (facts) =>
       (getProfitChange(facts.statements, 0) - getProfitChange(facts.statements, 1)) /
       getComparableAssets(facts),
   },
   revenueAcceleration: {
     input: 'incomeStatement',
     excludesFinancials: true,
-    compute: ({ statements }) => getRevenueGrowth(statements, 0) - getRevenueGrowth(statements, 1),
+    computeValue: ({ statements }) =>
+      getRevenueGrowth(statements, 0) - getRevenueGrowth(statements, 1),
   },
   revenueGrowth: {
     input: 'incomeStatement',
     excludesFinancials: true,
-    compute: ({ statements }) => getRevenueGrowth(statements, 0),
+    computeValue: ({ statements }) => getRevenueGrowth(statements, 0),
   },
   forwardEarningsYield: {
     input: 'estimates',
-    compute: ({ estimates, marketCap }) => (estimates?.forwardNetIncome ?? NaN) / marketCap,
+    computeValue: ({ estimates, marketCap }) => (estimates?.forwardNetIncome ?? NaN) / marketCap,
   },
   trailingEarningsYield: {
     input: 'trailingEps',
-    compute: ({ perShare, close }) => (perShare.trailingEps?.value ?? NaN) / close,
+    computeValue: ({ perShare, close }) => (perShare.trailingEps?.value ?? NaN) / close,
   },
   bookYield: {
     input: 'bps',
-    compute: ({ perShare, close }) => (perShare.bps?.value ?? NaN) / close,
+    computeValue: ({ perShare, close }) => (perShare.bps?.value ?? NaN) / close,
   },
   profitSurprise: {
     input: 'announcement',
-    compute: ({ statements: { announcement }, marketCap }) => {
+    computeValue: ({ statements: { announcement }, marketCap }) => {
       if (!announcement) return NaN;
       const { actual, estimate } = announcement;
       return (actual - estimate) / Math.max(Math.abs(estimate), MINIMUM_SURPRISE_BASE * marketCap);
@@ -102,26 +104,26 @@ export const METRIC_FORMULAS: Record<MetricId, MetricFormula> = {
   },
   standardizedSurprise: {
     input: 'incomeStatement',
-    compute: ({ statements }) =>
+    computeValue: ({ statements }) =>
       getProfitChange(statements, 0) /
       (deviation(sampleRecentQuarters(statements, getProfitChange)) ?? NaN),
   },
   equityRatio: {
     input: 'balanceSheet',
     excludesFinancials: true,
-    compute: ({ statements: { balanceSheet } }) =>
+    computeValue: ({ statements: { balanceSheet } }) =>
       (balanceSheet?.totalEquity ?? NaN) / requirePositive(balanceSheet?.totalAssets ?? NaN),
   },
   profitability: {
     input: 'incomeStatement',
-    compute: (facts) =>
+    computeValue: (facts) =>
       facts.security.isFinancial
         ? getReturnOnEquity(facts.statements)
         : getTrailingNetIncome(facts.statements) / getComparableAssets(facts),
   },
   profitableQuarterRatio: {
     input: 'incomeStatement',
-    compute: ({ statements }) => {
+    computeValue: ({ statements }) => {
       const profits = sampleRecentQuarters(statements, getProfit);
       return profits.filter((profit) => profit > 0).length / profits.length;
     },
@@ -129,22 +131,22 @@ export const METRIC_FORMULAS: Record<MetricId, MetricFormula> = {
   currentRatio: {
     input: 'balanceSheet',
     excludesFinancials: true,
-    compute: ({ statements: { balanceSheet } }) =>
+    computeValue: ({ statements: { balanceSheet } }) =>
       (balanceSheet?.currentAssets ?? NaN) /
       requirePositive(balanceSheet?.currentLiabilities ?? NaN),
   },
   targetUpside: {
     input: 'targetPrice',
-    compute: ({ targetPrice, close }) => (targetPrice?.value ?? NaN) / close - 1,
+    computeValue: ({ targetPrice, close }) => (targetPrice?.value ?? NaN) / close - 1,
   },
   priceToAverage: {
     input: 'price',
-    compute: ({ priceWindow, close }) =>
+    computeValue: ({ priceWindow, close }) =>
       close / computeMeanClose(priceWindow, AVERAGE_SESSION_COUNT),
   },
   volatility: {
     input: 'price',
-    compute: ({ priceWindow }) =>
+    computeValue: ({ priceWindow }) =>
       deviation(listDailyReturns(priceWindow, VOLATILITY_SESSION_COUNT)) ?? NaN,
   },
 };
@@ -154,7 +156,7 @@ export function computeMetricValues(facts: StockFacts): MetricValues {
   return createMetricValues((metricId) => {
     const formula = METRIC_FORMULAS[metricId];
     if (formula.excludesFinancials && facts.security.isFinancial) return NaN;
-    const value = roundTo(formula.compute(facts), 9);
+    const value = roundTo(formula.computeValue(facts), 9);
     return Number.isFinite(value) ? value : NaN;
   });
 }

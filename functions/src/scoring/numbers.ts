@@ -1,3 +1,5 @@
+import { bisectRight } from 'd3-array';
+
 // Inside the engine an unknown number is NaN, so that it propagates through arithmetic and fails
 // every comparison. Results use null.
 
@@ -33,8 +35,8 @@ export function countBelow(sortedValues: Float64Array, value: number): number {
 export function computePercentile(sortedValues: Float64Array, value: number): number {
   if (sortedValues.length === 0) return NEUTRAL_PERCENTILE;
   const belowCount = countBelow(sortedValues, value);
-  let atOrBelowCount = belowCount;
-  while (sortedValues[atOrBelowCount] === value) atOrBelowCount++;
+  const atOrBelowCount =
+    sortedValues[belowCount] === value ? bisectRight(sortedValues, value, belowCount) : belowCount;
   return (50 * (belowCount + atOrBelowCount)) / sortedValues.length;
 }
 

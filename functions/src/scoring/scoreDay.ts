@@ -2,7 +2,6 @@ import type { IsoDate } from '@yukgak/domain/dates';
 import type { DailyScore, RevisionDirection } from '@yukgak/domain/documents/scores';
 import type { Region } from '@yukgak/domain/markets';
 import { METHOD_VERSION } from '@yukgak/domain/parts';
-
 import type { MarketHistory } from '../sources/marketHistory';
 import { listRiskFlags } from './eligibility';
 import { explainScore } from './explanations/explainScore';

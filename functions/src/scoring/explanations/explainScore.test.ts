@@ -73,6 +73,22 @@ describe('the summary', () => {
     );
   });
 
+  it('gives amounts for a profit that grew from almost nothing', () => {
+    expect(explainStock(withProfits(900, 2)).summary).toContain(
+      'Q3 operating profit rose to ₩900 from ₩2 a year ago.',
+    );
+  });
+
+  it("calls the previous quarter's negative growth a fall", () => {
+    const incomeStatements = buildIncome({
+      operatingProfit: [100, 100, 100, 100, 100, 100],
+      revenue: [1050, 800, 1000, 1000, 1000, 1000],
+    });
+    expect(explainStock({ incomeStatements }).summary).toContain(
+      'Q3 revenue grew 5.0% on the year, after falling 20% the quarter before.',
+    );
+  });
+
   it('says when a beat was still a loss', () => {
     expect(explainStock(withSurprise(-50, -200)).summaryKo).toContain(
       '3분기에 적자를 냈지만 예상치를 150 웃돌았어요.',
@@ -155,6 +171,14 @@ describe('tags', () => {
     expect(explainStock({ ...withProfits(900, 100), announcements: [] }).tags).not.toContain(
       'earningsBeat',
     );
+  });
+
+  it('do not call growth accelerating while revenue falls', () => {
+    const incomeStatements = buildIncome({
+      operatingProfit: [300, 100, 100, 100, 100, 100],
+      revenue: [800, 1000, 1000, 1000, 1000, 1000],
+    });
+    expect(explainStock({ incomeStatements }).tags).not.toContain('growthAccelerating');
   });
 
   it('never call the smallest loss a low PER', () => {

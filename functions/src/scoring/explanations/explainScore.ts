@@ -18,8 +18,8 @@ type Explanation = Pick<
 interface SupportedFinding {
   finding: Finding;
   observation: Observation;
-  /** How extreme the metric and its part are. A heavier metric wins a close contest. */
-  prominence: number;
+  /** How extreme the metric and its part are. The metric's weight breaks a near tie. */
+  priority: number;
 }
 
 const MAXIMUM_TAG_COUNT = 4;
@@ -33,7 +33,7 @@ const FINDING_KINDS = {
   warning: { findings: WARNINGS, direction: -1, percentileLimit: 30 },
 };
 
-/** The most prominent comes first. */
+/** The highest priority comes first. */
 function listFindings(
   kind: keyof typeof FINDING_KINDS,
   stock: RatedStock,
@@ -52,16 +52,16 @@ function listFindings(
       facts: stock.facts,
       isRankedInGroup: () => isRankedInGroup(metricId, stock, distributions),
     };
-    if (!finding.holds(observation)) continue;
+    if (!finding.isSupported(observation)) continue;
     const { part, weight } = METRICS[metricId];
-    const prominence = direction * (percentile + stock.parts[part]) + weight / 5;
-    supported.push({ finding, observation, prominence });
+    const priority = direction * (percentile + stock.parts[part]) + weight / 5;
+    supported.push({ finding, observation, priority });
   }
-  return supported.sort((entry, other) => other.prominence - entry.prominence);
+  return supported.sort((entry, other) => other.priority - entry.priority);
 }
 
 function describeFinding({ finding, observation }: SupportedFinding): Wording {
-  return finding.describe(observation);
+  return finding.createWording(observation);
 }
 
 function fitsCard({ short }: Wording): boolean {
@@ -98,7 +98,7 @@ function describeWeakestPart({ parts }: RatedStock): Text | undefined {
   };
 }
 
-/** For a stock about which no finding holds, or whose figure is too long for a card. */
+/** For a stock without a supported finding, or whose figure is too long for a card. */
 function describeHighestPart(stock: RatedStock): Wording {
   const { parts, values } = stock;
   const imputedParts = listImputedParts(values);
@@ -122,7 +122,7 @@ function findSupportingStrength([first, ...others]: SupportedFinding[]):
   return others.find(
     ({ finding }) =>
       METRICS[finding.metricId].part !== METRICS[first.finding.metricId].part &&
-      finding.describe !== first.finding.describe,
+      finding.createWording !== first.finding.createWording,
   );
 }
 

@@ -25,6 +25,6 @@ export interface Finding {
   tag: TagId | null;
   /** Replaces the usual percentile limit: a minimum for a strength, a maximum for a warning. */
   percentileLimit?: number;
-  holds(observation: Observation): boolean;
-  describe(observation: Observation): Wording;
+  isSupported(observation: Observation): boolean;
+  createWording(observation: Observation): Wording;
 }

@@ -49,9 +49,9 @@ function createSignChangeFinding(signChange: SignChange): Finding {
     metricId: 'standardizedSurprise',
     tag: signChange,
     percentileLimit: 50,
-    holds: ({ facts: { statements } }) =>
+    isSupported: ({ facts: { statements } }) =>
       getSignChange(getProfit(statements, 4), getProfit(statements, 0)) === signChange,
-    describe: (observation) => describeSignChange(observation, signChange),
+    createWording: (observation) => describeSignChange(observation, signChange),
   };
 }
 
@@ -59,113 +59,118 @@ export const STRENGTHS: Finding[] = [
   {
     metricId: 'profitRevision4w',
     tag: 'estimatesUp',
-    holds: ({ value }) => value > MINIMUM_REVISION,
-    describe: describeFourWeekRevision,
+    isSupported: ({ value }) => value > MINIMUM_REVISION,
+    createWording: describeFourWeekRevision,
   },
   {
     metricId: 'profitRevision12w',
     tag: null,
     // An older rise is no strength once it has begun to reverse.
-    holds: ({ value, facts: { estimates } }) =>
+    isSupported: ({ value, facts: { estimates } }) =>
       value > MINIMUM_REVISION &&
       estimates !== undefined &&
       !(estimates.forwardOver4Weeks.later < estimates.forwardOver4Weeks.earlier),
-    describe: (observation) =>
+    createWording: (observation) =>
       describeProfitRevision(observation, observation.facts.estimates?.forwardOver12Weeks, 12),
   },
   {
     metricId: 'targetRevision4w',
     tag: 'targetUp',
-    holds: ({ value }) => value > MINIMUM_REVISION,
-    describe: describeTargetRevision,
+    isSupported: ({ value }) => value > MINIMUM_REVISION,
+    createWording: describeTargetRevision,
   },
   {
     metricId: 'profitSurprise',
     tag: 'earningsBeat',
-    holds: ({ value }) => value > MINIMUM_SURPRISE,
-    describe: describeSurprise,
+    isSupported: ({ value }) => value > MINIMUM_SURPRISE,
+    createWording: describeSurprise,
   },
   {
     metricId: 'revenueGrowth',
     tag: 'revenueGrowth',
-    holds: ({ value }) => value >= MINIMUM_GROWTH,
-    describe: describeRevenueGrowth,
+    isSupported: ({ value }) => value >= MINIMUM_GROWTH,
+    createWording: describeRevenueGrowth,
   },
   {
     metricId: 'revenueAcceleration',
     tag: 'growthAccelerating',
-    holds: ({ value, facts }) => value >= 0.02 && getRevenueGrowth(facts.statements, 0) >= 0.02,
-    describe: describeRevenueAcceleration,
+    isSupported: ({ value, facts }) =>
+      value >= 0.02 && getRevenueGrowth(facts.statements, 0) >= 0.02,
+    createWording: describeRevenueAcceleration,
   },
   {
     metricId: 'profitAcceleration',
     tag: 'growthAccelerating',
-    holds: ({ value, facts }) => value > 0 && getProfitGrowth(facts) >= MINIMUM_GROWTH,
-    describe: describeProfitGrowth,
+    // Beside a fall in revenue, the tag would contradict `revenueDecline`.
+    isSupported: ({ value, facts }) =>
+      value > 0 &&
+      getProfitGrowth(facts) >= MINIMUM_GROWTH &&
+      !(getRevenueGrowth(facts.statements, 0) < 0),
+    createWording: describeProfitGrowth,
   },
   {
     metricId: 'standardizedSurprise',
     tag: null,
-    holds: ({ facts }) => getProfitGrowth(facts) >= MINIMUM_GROWTH,
-    describe: describeProfitGrowth,
+    isSupported: ({ facts }) => getProfitGrowth(facts) >= MINIMUM_GROWTH,
+    createWording: describeProfitGrowth,
   },
   createSignChangeFinding('turnedProfitable'),
   createSignChangeFinding('lossNarrowed'),
   {
     metricId: 'trailingEarningsYield',
     tag: 'lowPer',
-    holds: ({ value }) => value >= 1 / MAXIMUM_LOW_PER,
-    describe: (observation) => describeLowMultiple(observation, 'per'),
+    isSupported: ({ value }) => value >= 1 / MAXIMUM_LOW_PER,
+    createWording: (observation) => describeLowMultiple(observation, 'per'),
   },
   {
     metricId: 'forwardEarningsYield',
     tag: null,
-    holds: ({ value }) => value >= 1 / MAXIMUM_LOW_PER,
-    describe: (observation) => describeLowMultiple(observation, 'forwardPer'),
+    isSupported: ({ value }) => value >= 1 / MAXIMUM_LOW_PER,
+    createWording: (observation) => describeLowMultiple(observation, 'forwardPer'),
   },
   {
     metricId: 'bookYield',
     tag: 'lowPbr',
-    holds: ({ value }) => value >= 1 / MAXIMUM_LOW_PBR,
-    describe: (observation) => describeLowMultiple(observation, 'pbr'),
+    isSupported: ({ value }) => value >= 1 / MAXIMUM_LOW_PBR,
+    createWording: (observation) => describeLowMultiple(observation, 'pbr'),
   },
   {
     metricId: 'equityRatio',
     tag: 'lowDebt',
-    holds: ({ facts }) => getDebtRatio(facts.statements) < 1,
-    describe: (observation) => describeDebt(observation, 'low'),
+    isSupported: ({ facts }) => getDebtRatio(facts.statements) < 1,
+    createWording: (observation) => describeDebt(observation, 'low'),
   },
   {
     metricId: 'profitability',
     tag: 'highProfitability',
-    holds: ({ value }) => value >= 0.05,
-    describe: describeProfitability,
+    isSupported: ({ value }) => value >= 0.05,
+    createWording: describeProfitability,
   },
   {
     metricId: 'profitableQuarterRatio',
     tag: 'steadyProfit',
     // Most of the pool ties at the maximum, which holds its percentile near the median.
     percentileLimit: 50,
-    holds: ({ value, facts }) => value === 1 && hasUnbrokenQuarters(facts.statements),
-    describe: describeSteadyProfit,
+    isSupported: ({ value, facts }) => value === 1 && hasUnbrokenQuarters(facts.statements),
+    createWording: describeSteadyProfit,
   },
   {
     metricId: 'targetUpside',
     tag: 'belowTarget',
-    holds: ({ value }) => value >= 0.1,
-    describe: describeTargetDistance,
+    isSupported: ({ value }) => value >= 0.1,
+    createWording: describeTargetDistance,
   },
   {
     metricId: 'priceToAverage',
     tag: null,
-    holds: ({ value }) => value <= 0.95,
-    describe: describePriceBelowAverage,
+    isSupported: ({ value }) => value <= 0.95,
+    createWording: describePriceBelowAverage,
   },
   {
     metricId: 'volatility',
     tag: 'lowVolatility',
-    holds: ({ value }) => value <= 0.025,
-    describe: (observation) => describeVolatility(observation, 'low'),
+    isSupported: ({ value }) => value <= 0.025,
+    createWording: (observation) => describeVolatility(observation, 'low'),
   },
 ];
 
@@ -173,32 +178,32 @@ export const WARNINGS: Finding[] = [
   {
     metricId: 'profitRevision4w',
     tag: 'estimatesDown',
-    holds: ({ value }) => value < -MINIMUM_REVISION,
-    describe: describeFourWeekRevision,
+    isSupported: ({ value }) => value < -MINIMUM_REVISION,
+    createWording: describeFourWeekRevision,
   },
   {
     metricId: 'targetRevision4w',
     tag: null,
-    holds: ({ value }) => value < -MINIMUM_REVISION,
-    describe: describeTargetRevision,
+    isSupported: ({ value }) => value < -MINIMUM_REVISION,
+    createWording: describeTargetRevision,
   },
   {
     metricId: 'profitSurprise',
     tag: 'earningsMiss',
-    holds: ({ value }) => value < -MINIMUM_SURPRISE,
-    describe: describeSurprise,
+    isSupported: ({ value }) => value < -MINIMUM_SURPRISE,
+    createWording: describeSurprise,
   },
   {
     metricId: 'revenueGrowth',
     tag: 'revenueDecline',
-    holds: ({ value }) => value <= -0.02,
-    describe: describeRevenueGrowth,
+    isSupported: ({ value }) => value <= -0.02,
+    createWording: describeRevenueGrowth,
   },
   {
     metricId: 'standardizedSurprise',
     tag: null,
-    holds: ({ facts }) => getProfitGrowth(facts) <= -MINIMUM_GROWTH,
-    describe: describeProfitGrowth,
+    isSupported: ({ facts }) => getProfitGrowth(facts) <= -MINIMUM_GROWTH,
+    createWording: describeProfitGrowth,
   },
   createSignChangeFinding('turnedLoss'),
   createSignChangeFinding('lossWidened'),
@@ -206,20 +211,20 @@ export const WARNINGS: Finding[] = [
     metricId: 'profitability',
     tag: 'lossMaking',
     percentileLimit: 50,
-    holds: ({ facts }) => getTrailingNetIncome(facts.statements) < 0,
-    describe: describeTrailingLoss,
+    isSupported: ({ facts }) => getTrailingNetIncome(facts.statements) < 0,
+    createWording: describeTrailingLoss,
   },
   {
     metricId: 'equityRatio',
     tag: 'highDebt',
-    holds: ({ facts }) => getDebtRatio(facts.statements) >= 2,
-    describe: (observation) => describeDebt(observation, 'high'),
+    isSupported: ({ facts }) => getDebtRatio(facts.statements) >= 2,
+    createWording: (observation) => describeDebt(observation, 'high'),
   },
   {
     metricId: 'volatility',
     tag: 'highVolatility',
     percentileLimit: 15,
-    holds: ({ value }) => value >= 0.035,
-    describe: (observation) => describeVolatility(observation, 'high'),
+    isSupported: ({ value }) => value >= 0.035,
+    createWording: (observation) => describeVolatility(observation, 'high'),
   },
 ];

@@ -25,8 +25,19 @@ const ENGLISH_LOSS_NAMES: Record<ProfitMeasure, string> = {
   netIncome: 'net loss',
 };
 
-function formatReported(amount: number, { statements }: StockFacts): Text {
+/** From a growth of 1,000%, the percentage mostly reflects a small base, so amounts are shown. */
+const SMALL_BASE_GROWTH = 10;
+
+function formatReportedAmount(amount: number, { statements }: StockFacts): Text {
   return formatMoney(Math.abs(amount), statements.quarters[0]?.currency ?? '');
+}
+
+/** The newest quarter's profit and that of a year earlier, without their signs. */
+function formatProfits(facts: StockFacts): { now: Text; before: Text } {
+  return {
+    now: formatReportedAmount(getProfit(facts.statements, 0), facts),
+    before: formatReportedAmount(getProfit(facts.statements, 4), facts),
+  };
 }
 
 function describeYearOnYear(
@@ -63,16 +74,35 @@ export function getProfitGrowth({ statements }: StockFacts): number {
 
 export function describeProfitGrowth({ facts }: Observation): Wording {
   const name = PROFIT_NAMES[facts.statements.profitMeasure];
-  return describeYearOnYear(facts, name, 'Profit', getProfitGrowth(facts));
+  const growth = getProfitGrowth(facts);
+  if (growth < SMALL_BASE_GROWTH) return describeYearOnYear(facts, name, 'Profit', growth);
+
+  const quarter = getNewestQuarterName(facts);
+  const { now, before } = formatProfits(facts);
+  return {
+    sentence: {
+      en: `${quarter.en} ${name.en} rose to ${now.en} from ${before.en} a year ago.`,
+      ko: `${quarter.ko} ${name.ko}이 1년 전 ${before.ko}에서 ${now.ko}까지 늘었어요.`,
+    },
+    short: {
+      en: `Profit up from ${before.en} to ${now.en}`,
+      ko: `${name.ko} ${now.ko}까지 증가`,
+    },
+  };
 }
 
 export function describeRevenueAcceleration({ facts }: Observation): Wording {
   const quarter = getNewestQuarterName(facts);
   const rate = formatRate(getRevenueGrowth(facts.statements, 0));
-  const earlierRate = formatRate(getRevenueGrowth(facts.statements, 1));
+  const earlierGrowth = getRevenueGrowth(facts.statements, 1);
+  const earlierRate = formatRate(earlierGrowth);
+  const comparison =
+    earlierGrowth < 0
+      ? `after falling ${formatMagnitude(earlierGrowth)}`
+      : `up from ${earlierRate}`;
   return {
     sentence: {
-      en: `${quarter.en} revenue grew ${rate} on the year, up from ${earlierRate} the quarter before.`,
+      en: `${quarter.en} revenue grew ${rate} on the year, ${comparison} the quarter before.`,
       ko: `${quarter.ko} 매출 증가율이 ${rate}로, 직전 분기(${earlierRate})보다 높아졌어요.`,
     },
     short: { en: `Revenue growth rose to ${rate}`, ko: `매출 증가율 ${rate}로 가속` },
@@ -83,8 +113,7 @@ export function describeSignChange({ facts }: Observation, signChange: SignChang
   const quarter = getNewestQuarterName(facts);
   const name = PROFIT_NAMES[facts.statements.profitMeasure];
   const lossName = ENGLISH_LOSS_NAMES[facts.statements.profitMeasure];
-  const now = formatReported(getProfit(facts.statements, 0), facts);
-  const before = formatReported(getProfit(facts.statements, 4), facts);
+  const { now, before } = formatProfits(facts);
   const sentences: Record<SignChange, Text> = {
     turnedProfitable: {
       en: `${name.en} was ${now.en}, after a loss of ${before.en} a year ago`,
@@ -146,7 +175,7 @@ export function describeProfitability({ value, facts }: Observation): Wording {
 }
 
 export function describeTrailingLoss({ facts }: Observation): Wording {
-  const loss = formatReported(getTrailingNetIncome(facts.statements), facts);
+  const loss = formatReportedAmount(getTrailingNetIncome(facts.statements), facts);
   return {
     sentence: {
       en: `The last four quarters add up to a net loss of ${loss.en}.`,

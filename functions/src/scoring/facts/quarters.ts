@@ -3,14 +3,16 @@ import { memoize } from 'es-toolkit';
 
 const MILLISECONDS_IN_QUARTER = (365.25 / 4) * 86_400_000;
 
-// A market has few distinct period ends, and parsing them for every stock dominates a day's run.
+// A market has few distinct period ends, and parsing them for every stock would dominate a run.
 const parsePeriodEnd = memoize((periodEnd: IsoDate) => Date.parse(periodEnd));
 
 /** Rounds, so that any fiscal year end and 52-week years pair by their own dates. */
+function countQuartersUntil(periodEnd: IsoDate, time: number): number {
+  return Math.round((time - parsePeriodEnd(periodEnd)) / MILLISECONDS_IN_QUARTER);
+}
+
 export function countQuartersBetween(earlierEnd: IsoDate, laterEnd: IsoDate): number {
-  return Math.round(
-    (parsePeriodEnd(laterEnd) - parsePeriodEnd(earlierEnd)) / MILLISECONDS_IN_QUARTER,
-  );
+  return countQuartersUntil(earlierEnd, parsePeriodEnd(laterEnd));
 }
 
 /**
@@ -24,8 +26,9 @@ export function indexByQuarter<TEntry extends { periodEnd: IsoDate }>(
   isPreferred: (entry: TEntry, other: TEntry) => boolean,
 ): (TEntry | undefined)[] {
   const quarters = new Array<TEntry | undefined>(quarterCount).fill(undefined);
+  const newestTime = parsePeriodEnd(newestPeriodEnd);
   for (const entry of entries) {
-    const index = countQuartersBetween(entry.periodEnd, newestPeriodEnd);
+    const index = countQuartersUntil(entry.periodEnd, newestTime);
     if (index < 0 || index >= quarterCount) continue;
     const other = quarters[index];
     if (!other || isPreferred(entry, other)) quarters[index] = entry;

@@ -19,7 +19,7 @@ import type { DailyScore } from '@yukgak/domain/documents/scores';
 export const DATE = '2026-11-30';
 export const PREVIOUS_DATE = '2026-11-27';
 export const FOUR_WEEKS_AGO = '2026-11-02';
-export const MARKET_CAP = 10_000;
+const MARKET_CAP = 10_000;
 const SESSIONS = listTradingDays('KR', { startDate: '2026-01-02', endDate: '2027-04-30' });
 
 /** `closes` is oldest first and ends on `endDate`. No day is a split. */
