@@ -1,6 +1,5 @@
 import { CHANGE_CAUSE_NAMES } from '@yukgak/domain/changeCauseNames';
 import type { IsoDate } from '@yukgak/domain/dates';
-
 import type { ScoreDelta } from '@yukgak/domain/documents/scores';
 import type { AlertedChange, InboxNotification } from '@yukgak/domain/documents/users';
 import { formatNumber } from '@yukgak/domain/format';

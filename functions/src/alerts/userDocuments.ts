@@ -3,7 +3,7 @@ import type { Firestore } from 'firebase-admin/firestore';
 import { getTombstoneReference } from '../accounts/tombstones';
 
 /** A document under `users/{uid}`; `path` is relative to it. */
-export interface UserDocument {
+interface UserDocument {
   path: string;
   data: object;
 }

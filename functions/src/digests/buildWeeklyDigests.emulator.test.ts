@@ -1,6 +1,6 @@
 import { once, range } from 'es-toolkit';
 import { Timestamp, type Firestore } from 'firebase-admin/firestore';
-import { describe, expect, it } from 'vitest';
+import { beforeAll, describe, expect, it } from 'vitest';
 import {
   createRecordingPushSender,
   CURRENT_TIME,
@@ -69,32 +69,48 @@ describe('the published week', () => {
   });
 });
 
-describe('buildWeeklyDigests', () => {
-  it("writes the report from the week's scores and filings, and announces it", async () => {
-    const dependencies = await setUp(['a']);
-    const { firestore, pushSender } = dependencies;
+describe("a subscriber's digest", () => {
+  let dependencies, digest;
+
+  beforeAll(async () => {
+    dependencies = await setUp(['a']);
+    const { firestore } = dependencies;
     const filing = { code: 'A', url: 'https://filings.example/1', secForm: null };
     await publishFilings(firestore, 'KR', [
       { ...filing, receiptNo: '1', title: '분기보고서', date: '2026-11-25' },
       { ...filing, receiptNo: '2', title: '반기보고서', date: START_DATE },
     ]);
     await buildWeeklyDigests(dependencies, WEEK_OF);
+    digest = (await firestore.doc(`users/a/digests/${WEEK_OF}`).get()).data();
+  });
 
-    const digest = (await firestore.doc(`users/a/digests/${WEEK_OF}`).get()).data();
-    // The least sound of 20 (3) becomes the soundest of 19 (97).
+  it('has an item for the watched stock', () => {
     expect(digest).toMatchObject({
       userId: 'a',
       endDate: END_DATE,
       items: [{ code: 'A', from: 43 }],
       schemaVersion: 1,
     });
+  });
+
+  it("reports the week's change of a part, with its cause", () => {
+    // The least sound of 20 (3) becomes the soundest of 19 (97).
     expect(digest?.reportMdKo).toContain('재무 건전성 3 → 97 (▲14.10점) · 새 보고서 반영');
+  });
+
+  it("lists only the week's filings", () => {
     expect(digest?.reportMdKo).toContain('분기보고서');
     expect(digest?.reportMdKo).not.toContain('반기보고서');
-    expect(await listPaths(firestore, 'notifications')).toEqual([
+  });
+
+  it('is announced in the inbox', async () => {
+    expect(await listPaths(dependencies.firestore, 'notifications')).toEqual([
       `users/a/notifications/digest_${WEEK_OF}`,
     ]);
-    expect(pushSender.sent).toEqual([
+  });
+
+  it("is pushed in the device's language", () => {
+    expect(dependencies.pushSender.sent).toEqual([
       {
         token: 'a',
         title: '주간 리포트가 도착했어요',
@@ -103,7 +119,9 @@ describe('buildWeeklyDigests', () => {
       },
     ]);
   });
+});
 
+describe('buildWeeklyDigests', () => {
   it('serves only current subscribers, and notifies only those whose alert is on', async () => {
     const dependencies = await setUp(['expired', 'muted']);
     const { firestore } = dependencies;

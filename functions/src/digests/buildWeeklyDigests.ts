@@ -1,5 +1,4 @@
 import { getWeekStart, isIsoDate, type IsoDate } from '@yukgak/domain/dates';
-
 import { DIGEST_ALERT_CODE, type AlertPreference } from '@yukgak/domain/documents/users';
 import { chunk } from 'es-toolkit';
 import { Timestamp, type Firestore } from 'firebase-admin/firestore';

@@ -1,4 +1,4 @@
-/** A refusal to publish, raised before the refused day or feed is written. */
+/** Invalid input to a publish. It is thrown before the day or feed is written. */
 export class PublishError extends Error {
   override name = 'PublishError';
 }

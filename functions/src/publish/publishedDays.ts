@@ -18,7 +18,7 @@ export interface DayArchive {
   listRecordedDates(): Promise<IsoDate[]>;
   readState(date: IsoDate): Promise<DayState | null>;
   /** Called before the day's first score is written, so that a retry writes the same scores. */
-  freezeState(state: DayState): Promise<void>;
+  writeState(state: DayState): Promise<void>;
   markRecorded(day: ScoredDay): Promise<void>;
   readPoints(dates: IsoDate[]): Promise<DayPoints[]>;
 }
@@ -35,7 +35,7 @@ export function createDayArchive(firestore: Firestore, region: Region): DayArchi
       return dates.toSorted();
     },
     readState: (date) => states.read(getId(date)),
-    freezeState: (state) => states.write(getId(state.day.date), state),
+    writeState: (state) => states.write(getId(state.day.date), state),
     async markRecorded(day) {
       await points.write(getId(day.date), createDayPoints(day));
       await recordedDates.set(addSchemaVersion({ dates: FieldValue.arrayUnion(day.date) }), {

@@ -64,7 +64,7 @@ async function writeDay(
   assertReadModelsFit(day);
 
   const archive = createDayArchive(firestore, day.region);
-  await archive.freezeState(state);
+  await archive.writeState(state);
   await writeDocuments(firestore, writes);
   await deleteDocuments(firestore, [
     ...(isReplacement ? await findStaleScorePaths(firestore, day, writes) : []),
