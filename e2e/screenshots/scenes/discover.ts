@@ -3,7 +3,7 @@ import { expect, FAILED_REQUEST_ERROR } from '../../support/fixtures';
 import { test } from '../../support/sceneFixtures';
 import { dragScoreThumb, getStockRows } from '../../support/scoreRange';
 
-test('Discover', async ({ page, text: { discover }, captureScene }) => {
+test('Discover', async ({ page, text: { common, discover }, captureScene }) => {
   await page.goto('/discover');
   await expect(getStockRows(page).first()).toBeAttached();
   await captureScene('discover');
@@ -25,7 +25,7 @@ test('Discover', async ({ page, text: { discover }, captureScene }) => {
     page,
     discover.screens.delete.replace('{{name}}', discover.revenueGrowthAbove.title),
   ).click();
-  await getButtonByPrefix(page, discover.screens.undo).click();
+  await getButtonByPrefix(page, common.undo).click();
   await getButtonByPrefix(page, discover.presets.lowValuation.name).click();
 
   await getButtonByPrefix(page, discover.parts.title).click();

@@ -21,7 +21,7 @@ test('Home and movers as a guest', async ({ page, text, captureScene }) => {
   await page.getByRole('radio', { name: text.stock.usGroups.quality }).waitFor();
   await captureScene('home-us');
 
-  await page.getByRole('button', { name: text.home.howScoresWork }).scrollIntoViewIfNeeded();
+  await page.getByRole('button', { name: text.methodology.title }).scrollIntoViewIfNeeded();
   await captureScene('home-end');
 });
 

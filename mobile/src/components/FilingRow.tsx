@@ -26,7 +26,7 @@ export const FilingRow = memo(function FilingRow({
   const { localize, formatDate } = useFormat();
   const companyName = localize(filing.corpName, filing.corpNameKo);
   const date = formatDate(filing.date, 'long');
-  const typeName = t('stock:filingTypes', { returnObjects: true })[filing.type];
+  const typeName = t(`stock:filingTypes.${filing.type}`);
   const typeLabel = filing.isAmendment ? t('amendedType', { typeName }) : typeName;
   return (
     <DocumentRow

@@ -13,7 +13,7 @@ const UNDO_DURATION_MS = 5000;
 
 /** Hides the item at once and deletes it when the toast closes, so Undo keeps its date and score. */
 export function useUnwatchStock(): (key: UserStockKey) => void {
-  const { t } = useTranslation('watchlist');
+  const { t } = useTranslation(['watchlist', 'common']);
   const dispatch = useAppDispatch();
   return useCallback(
     ({ uid, code }) => {
@@ -21,7 +21,7 @@ export function useUnwatchStock(): (key: UserStockKey) => void {
       playSelectionHaptic();
       dispatch(watchChangeStarted({ id, code, item: null }));
       showToast(t('removed'), {
-        action: { label: t('undo'), onPress: () => dispatch(watchChangeEnded(id)) },
+        action: { label: t('common:undo'), onPress: () => dispatch(watchChangeEnded(id)) },
         durationMs: UNDO_DURATION_MS,
         onHide: () =>
           void dispatch(commitWatchRemoval(uid, id)).catch(() => showToast(t('removeFailed'))),

@@ -1,5 +1,4 @@
 import type { MarketIndexId } from '@yukgak/domain/documents/market';
-import { getMarketIndexBand } from '@yukgak/domain/marketIndexBands';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme/tokens';
 import { Text } from '../../ui/Text';
 import { MARKET_INDEX_COLORS } from './marketIndexSeries';
+import { useBandName } from './useBandName';
 
 interface MarketIndexReadingProps {
   indexId: MarketIndexId;
@@ -16,6 +16,7 @@ interface MarketIndexReadingProps {
 /** The name takes the colour of the index's line, so the reading is also the chart's legend. */
 export function MarketIndexReading({ indexId, value }: MarketIndexReadingProps): ReactElement {
   const { t } = useTranslation('stock');
+  const getBandName = useBandName();
   return (
     <View>
       <Text size={12} color={MARKET_INDEX_COLORS[indexId]}>
@@ -25,11 +26,9 @@ export function MarketIndexReading({ indexId, value }: MarketIndexReadingProps):
         <Text size={20} weight="semibold" mono>
           {value ?? '–'}
         </Text>
-        {value !== null && (
-          <Text size={12} weight="semibold" color="secondary">
-            {t(`marketIndexBands.${indexId}.${getMarketIndexBand(value)}`)}
-          </Text>
-        )}
+        <Text size={12} weight="semibold" color="secondary">
+          {getBandName(indexId, value)}
+        </Text>
       </View>
     </View>
   );

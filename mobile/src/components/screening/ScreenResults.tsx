@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ListRenderItem } from '@shopify/flash-list';
 import { formatNumber } from '@yukgak/domain/format';
 import type { Criteria } from '@yukgak/domain/screening/criteria';
@@ -20,10 +19,8 @@ import type { QueryState } from '../../store/queryState';
 import type { DecodedScreener } from '../../store/screeners';
 import { MIN_TOUCH_SIZE, spacing } from '../../theme/tokens';
 import { EmptyState } from '../../ui/EmptyState';
-import { ListCell } from '../../ui/ListCell';
+import { List } from '../../ui/List';
 import { Text } from '../../ui/Text';
-import { useContentPadding } from '../../ui/useContentPadding';
-import { useRefreshControl } from '../../ui/useRefreshControl';
 import { NotPublishedState } from '../NotPublishedState';
 import { QueryView } from '../QueryView';
 import { StockListSkeleton } from '../StockListSkeleton';
@@ -31,9 +28,6 @@ import { StockRow } from '../StockRow';
 import { useOpenStock } from '../useOpenStock';
 import { ScoreRangeCard } from './ScoreRangeCard';
 import { useRowSubtitle } from './useRowSubtitle';
-
-/** By default FlashList scrolls to follow its first visible row, which would move the slider. */
-const KEEP_SCROLL_OFFSET = { disabled: true };
 
 interface ScreenResultsProps {
   query: QueryState<DecodedScreener | null>;
@@ -57,8 +51,6 @@ export function ScreenResults({
   actions,
 }: ScreenResultsProps): ReactElement {
   const { t } = useTranslation('discover');
-  const contentPadding = useContentPadding();
-  const refreshControl = useRefreshControl(query.refetch);
   const openStock = useOpenStock();
   const getSubtitle = useRowSubtitle(criteria);
 
@@ -77,14 +69,11 @@ export function ScreenResults({
   );
 
   return (
-    <FlashList
+    <List
       data={rows}
       renderItem={renderRow}
-      CellRendererComponent={ListCell}
       keyExtractor={({ code }) => code}
-      maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
-      contentContainerStyle={contentPadding}
-      refreshControl={refreshControl}
+      onRefresh={query.refetch}
       ListHeaderComponent={
         <>
           <ScoreRangeCard range={range} countsByTotal={countsByTotal} onChange={onRangeChange} />

@@ -31,7 +31,6 @@ export const alerts = {
   empty: {
     title: 'No stock alerts yet',
     message: 'Tap the bell on a stock to hear when its score moves.',
-    action: 'Find a stock',
   },
   inbox: {
     title: 'Inbox',

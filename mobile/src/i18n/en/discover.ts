@@ -94,7 +94,6 @@ export const discover = {
     conditionCount_other: '{{count}} conditions',
     delete: 'Delete {{name}}',
     deleted: 'Deleted {{name}}.',
-    undo: 'Undo',
     errors: {
       emptyName: 'Enter a name.',
       duplicateName: 'You already have a screen with this name.',

@@ -18,9 +18,7 @@ export const filings = {
   },
   watchlist: {
     guestTitle: 'Sign in to follow your stocks',
-    emptyTitle: 'Star a stock to watch it.',
     message: 'Filings of the stocks you watch gather here.',
-    search: 'Search stocks',
   },
   errorTitle: 'Couldn’t load the filings',
   nextPageFailed: 'Couldn’t load more filings',

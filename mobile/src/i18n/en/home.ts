@@ -2,7 +2,6 @@ export const home = {
   scoreDate: 'Scores from {{date}} close',
   stale: 'These scores are from {{date}} and may be out of date.',
   loadFailed: 'Couldn’t load today’s scores',
-  gaugeUnavailable: 'No data',
   topStocks: 'Top {{count}}',
   rankedCount: 'of {{poolSize}} ranked',
   us: {
@@ -15,7 +14,6 @@ export const home = {
       quality: 'Other large US stocks, chosen on financial soundness and growth.',
     },
   },
-  howScoresWork: 'How scores are made',
   movers: {
     title: 'Sharp movers',
     period: '{{region}} · largest score changes from {{previousDate}} to {{date}}',

@@ -95,6 +95,7 @@ export const stock = {
     otherCorp: 'Other corporations',
   },
   marketIndexes: { overheat: 'Overheating', sentiment: 'Sentiment' },
+  noBand: 'No data',
   marketIndexBands: {
     overheat: {
       veryLow: 'Cold',

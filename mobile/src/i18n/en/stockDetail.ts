@@ -10,7 +10,6 @@ export const stockDetail = {
   notFound: {
     title: 'No stock with the code {{code}}',
     message: 'The link may be mistyped, or the stock is not one that Yukgak covers.',
-    action: 'Search stocks',
   },
   score: {
     dated: 'Score · {{date}}',
@@ -35,7 +34,6 @@ export const stockDetail = {
     insufficientData: 'A score needs at least four of the six parts, and fewer could be measured.',
     delisted: 'This stock no longer trades, so its score is no longer updated.',
     openCommonShare: 'See the common share',
-    openMethodology: 'How stocks are scored',
   },
   change: {
     title: 'Why it moved',

@@ -7,7 +7,6 @@ export const watchlist = {
   addFailed: 'Couldn’t add this stock. Try again.',
   removed: 'Removed from your watchlist',
   removeFailed: 'Couldn’t remove the stock, so it’s still on your watchlist.',
-  undo: 'Undo',
   offline: 'You’re offline. Reconnect to change your watchlist.',
   errorTitle: 'Couldn’t load your watchlist',
   guest: {
@@ -19,7 +18,6 @@ export const watchlist = {
     message: 'You’ll see how its score moves from the day you add it.',
     hiddenMessage:
       'Your earlier stocks are hidden, not deleted. Star them again, or get them back with PRO.',
-    action: 'Find a stock',
   },
   summary: { count: 'Watching', averageTotal: 'Average score', averageChange: 'Since added' },
   sort: { label: 'Sort by', addedAt: 'Newest', total: 'Score', change: 'Change' },

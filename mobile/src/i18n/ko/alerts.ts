@@ -36,7 +36,6 @@ export const alerts: typeof english = {
   empty: {
     title: '아직 종목 알림이 없어요',
     message: '종목 화면에서 종 모양을 누르면 점수가 바뀔 때 알려 드려요.',
-    action: '종목 찾기',
   },
   inbox: {
     title: '알림함',

@@ -96,7 +96,6 @@ export const discover: typeof english = {
     conditionCount_other: '조건 {{count}}개',
     delete: '{{name}} 삭제',
     deleted: '‘{{name}}’ 조건을 삭제했어요.',
-    undo: '되돌리기',
     errors: {
       emptyName: '이름을 입력해 주세요.',
       duplicateName: '같은 이름으로 저장한 조건이 있어요.',

@@ -15,9 +15,7 @@ export const filings: typeof english = {
   },
   watchlist: {
     guestTitle: '로그인하고 내 종목을 담아 보세요',
-    emptyTitle: '별을 눌러 관심 종목을 담아 보세요.',
     message: '관심 종목의 공시를 여기에 모아 드려요.',
-    search: '종목 검색',
   },
   errorTitle: '공시를 불러오지 못했어요',
   nextPageFailed: '공시를 더 불러오지 못했어요',

@@ -4,7 +4,6 @@ export const home: typeof english = {
   scoreDate: '{{date}} 종가 기준',
   stale: '{{date}} 기준 점수예요. 최신 정보와 다를 수 있어요.',
   loadFailed: '오늘의 점수를 불러오지 못했어요',
-  gaugeUnavailable: '자료 없음',
   topStocks: '오늘의 상위 {{count}}',
   rankedCount: '{{poolSize}}종목 중',
   us: {
@@ -17,7 +16,6 @@ export const home: typeof english = {
       quality: '그 밖의 미국 대형주 중 재무 건전성과 성장성으로 고른 종목이에요.',
     },
   },
-  howScoresWork: '점수는 이렇게 만들어요',
   movers: {
     title: '점수 급변',
     period: '{{region}} · {{previousDate}} 대비 {{date}} 점수 변화가 큰 순서예요',

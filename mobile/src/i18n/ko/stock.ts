@@ -96,6 +96,7 @@ export const stock: typeof english = {
     otherCorp: '기타법인',
   },
   marketIndexes: { overheat: '과열도', sentiment: '투자심리' },
+  noBand: '데이터 없음',
   marketIndexBands: {
     overheat: { veryLow: '냉각', low: '낮음', middle: '보통', high: '높음', veryHigh: '과열' },
     sentiment: { veryLow: '공포', low: '신중', middle: '중립', high: '낙관', veryHigh: '탐욕' },

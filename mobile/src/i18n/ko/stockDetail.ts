@@ -12,7 +12,6 @@ export const stockDetail: typeof english = {
   notFound: {
     title: '{{code}} 종목을 찾을 수 없어요',
     message: '링크가 잘못됐거나 육각에서 다루지 않는 종목이에요.',
-    action: '종목 검색',
   },
   score: {
     dated: '점수 · {{date}}',
@@ -37,7 +36,6 @@ export const stockDetail: typeof english = {
     insufficientData: '여섯 항목 중 넷 이상을 측정해야 하는데 데이터가 모자라요.',
     delisted: '더는 거래되지 않아 점수를 갱신하지 않아요.',
     openCommonShare: '보통주 보기',
-    openMethodology: '점수 산정 방식',
   },
   change: {
     title: '점수가 바뀐 이유',

@@ -9,7 +9,6 @@ export const watchlist: typeof english = {
   addFailed: '관심 종목에 담지 못했어요. 다시 시도해 주세요.',
   removed: '관심 종목에서 삭제했어요',
   removeFailed: '삭제하지 못해서 관심 종목에 그대로 있어요.',
-  undo: '되돌리기',
   offline: '오프라인에서는 관심 종목을 바꿀 수 없어요.',
   errorTitle: '관심 종목을 불러오지 못했어요',
   guest: {
@@ -21,7 +20,6 @@ export const watchlist: typeof english = {
     message: '담은 날부터 점수가 얼마나 바뀌었는지 보여 드려요.',
     hiddenMessage:
       '예전에 담은 종목은 숨겨졌을 뿐 그대로 있어요. 다시 담거나 PRO로 되살릴 수 있어요.',
-    action: '종목 찾기',
   },
   summary: { count: '담은 종목', averageTotal: '평균 점수', averageChange: '담은 뒤 변화' },
   sort: { label: '정렬', addedAt: '최근순', total: '점수순', change: '변화순' },

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { DIGEST_ALERT_CODE } from '@yukgak/domain/documents/users';
 import type { AlertPreference } from '@yukgak/domain/documents/users';
 import Bell from 'lucide-react-native/icons/bell';
@@ -8,13 +7,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useAppNavigation } from '../../app/routes';
 import { AlertSheet } from '../../components/account/AlertSheet';
 import { AlertSwitchRow } from '../../components/account/AlertSwitchRow';
 import { DigestAlertRow } from '../../components/account/DigestAlertRow';
 import { OfflineNotice } from '../../components/account/OfflineNotice';
 import { OnlineIconButton } from '../../components/account/OnlineIconButton';
 import { PushPermissionBanner } from '../../components/account/PushPermissionBanner';
+import { FindStockState } from '../../components/FindStockState';
 import { QueryView } from '../../components/QueryView';
 import { StockListSkeleton } from '../../components/StockListSkeleton';
 import { useFormat } from '../../components/useFormat';
@@ -23,18 +22,14 @@ import { useStocksByCode } from '../../store/useStocksByCode';
 import { spacing } from '../../theme/tokens';
 import { Card } from '../../ui/Card';
 import { Divider } from '../../ui/Divider';
-import { EmptyState } from '../../ui/EmptyState';
-import { ListCell } from '../../ui/ListCell';
+import { List } from '../../ui/List';
 import { SectionLabel } from '../../ui/SectionLabel';
-import { useContentPadding } from '../../ui/useContentPadding';
-import { useRefreshControl } from '../../ui/useRefreshControl';
 
 type NamedAlert = AlertPreference & { name: string };
 
 export function AlertList({ uid }: { uid: string }): ReactElement {
   const { t } = useTranslation('alerts');
   const { getName } = useFormat();
-  const navigation = useAppNavigation();
   const [editedAlert, setEditedAlert] = useState<NamedAlert | null>(null);
   const alertsQuery = useAlerts();
   const stockAlerts =
@@ -55,14 +50,12 @@ export function AlertList({ uid }: { uid: string }): ReactElement {
 
   return (
     <>
-      <FlashList
+      <List
         data={namedAlerts}
         keyExtractor={({ code }) => code}
         renderItem={({ item }) => <AlertRow alert={item} onEdit={setEditedAlert} />}
         ItemSeparatorComponent={Divider}
-        CellRendererComponent={ListCell}
-        contentContainerStyle={useContentPadding()}
-        refreshControl={useRefreshControl(query.refetch)}
+        onRefresh={query.refetch}
         ListHeaderComponent={
           <View style={styles.header}>
             <OfflineNotice message={t('offline')} />
@@ -80,12 +73,7 @@ export function AlertList({ uid }: { uid: string }): ReactElement {
             errorTitle={t('errorTitle')}
           >
             {() => (
-              <EmptyState
-                icon={Bell}
-                title={t('empty.title')}
-                message={t('empty.message')}
-                action={{ label: t('empty.action'), onPress: () => navigation.navigate('Search') }}
-              />
+              <FindStockState icon={Bell} title={t('empty.title')} message={t('empty.message')} />
             )}
           </QueryView>
         }

@@ -1,13 +1,12 @@
-import { FlashList } from '@shopify/flash-list';
 import Newspaper from 'lucide-react-native/icons/newspaper';
 import { useMemo } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useAppNavigation } from '../../app/routes';
 import { DigestAlertRow } from '../../components/account/DigestAlertRow';
 import { PushPermissionBanner } from '../../components/account/PushPermissionBanner';
+import { FindStockState } from '../../components/FindStockState';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { QueryFallback } from '../../components/QueryFallback';
 import { QueryView } from '../../components/QueryView';
@@ -16,15 +15,11 @@ import { useGetDigestsInfiniteQuery } from '../../store/digests';
 import { replaceQueryData } from '../../store/queryState';
 import { spacing } from '../../theme/tokens';
 import { Card } from '../../ui/Card';
-import { EmptyState } from '../../ui/EmptyState';
-import { ListCell } from '../../ui/ListCell';
-import { useContentPadding } from '../../ui/useContentPadding';
-import { useRefreshControl } from '../../ui/useRefreshControl';
+import { List } from '../../ui/List';
 import { DigestCard } from './DigestCard';
 
 export function DigestList({ uid }: { uid: string }): ReactElement {
-  const { t } = useTranslation(['digests', 'watchlist']);
-  const navigation = useAppNavigation();
+  const { t } = useTranslation('digests');
   const digestsQuery = useGetDigestsInfiniteQuery(uid, { refetchOnMountOrArgChange: true });
   const { currentData, hasNextPage, isFetching, fetchNextPage } = digestsQuery;
   const digests = useMemo(() => currentData?.pages.flat(), [currentData]);
@@ -33,15 +28,12 @@ export function DigestList({ uid }: { uid: string }): ReactElement {
   return (
     <>
       <OfflineBanner query={query} />
-      <FlashList
+      <List
         data={digests}
         keyExtractor={({ weekOf }) => weekOf}
         renderItem={({ item }) => <DigestCard digest={item} />}
         onEndReached={() => hasNextPage && !isFetching && void fetchNextPage()}
-        maintainVisibleContentPosition={{ disabled: true }}
-        CellRendererComponent={ListCell}
-        contentContainerStyle={useContentPadding()}
-        refreshControl={useRefreshControl(query.refetch)}
+        onRefresh={query.refetch}
         ListHeaderComponent={
           <View style={styles.header}>
             <PushPermissionBanner />
@@ -57,14 +49,10 @@ export function DigestList({ uid }: { uid: string }): ReactElement {
             errorTitle={t('errorTitle')}
           >
             {() => (
-              <EmptyState
+              <FindStockState
                 icon={Newspaper}
                 title={t('empty.title')}
                 message={t('empty.message')}
-                action={{
-                  label: t('watchlist:empty.action'),
-                  onPress: () => navigation.navigate('Search'),
-                }}
               />
             )}
           </QueryView>

@@ -19,7 +19,7 @@ export function SavedScreenList({
 }: {
   onApply: (criteria: Criteria) => void;
 }): ReactElement | null {
-  const { t } = useTranslation('discover');
+  const { t } = useTranslation(['discover', 'common']);
   const dispatch = useAppDispatch();
   const savedScreens = useAppSelector(selectSavedScreens);
   if (savedScreens.length === 0) return null;
@@ -49,7 +49,7 @@ export function SavedScreenList({
   function deleteScreen(screen: SavedScreen): void {
     dispatch(screenDeleted(screen.name));
     showToast(t('screens.deleted', { name: screen.name }), {
-      action: { label: t('screens.undo'), onPress: () => dispatch(screenSaved(screen)) },
+      action: { label: t('common:undo'), onPress: () => dispatch(screenSaved(screen)) },
     });
   }
 

@@ -1,6 +1,4 @@
-import { FlashList } from '@shopify/flash-list';
-import type { IsoDate } from '@yukgak/domain/dates';
-import type { Filing, FilingType } from '@yukgak/domain/documents/feeds';
+import type { FilingType } from '@yukgak/domain/documents/feeds';
 import FileText from 'lucide-react-native/icons/file-text';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useMemo } from 'react';
@@ -8,24 +6,20 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { DateHeading } from '../../components/DateHeading';
 import { DocumentListSkeleton } from '../../components/DocumentListSkeleton';
 import { FilingRow } from '../../components/FilingRow';
 import { LockedRow } from '../../components/LockedRow';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { QueryFallback } from '../../components/QueryFallback';
-import { useFormat } from '../../components/useFormat';
 import { useFilingStartDate, useGetFilingsInfiniteQuery } from '../../store/filings';
 import type { FilingScope } from '../../store/queries/filings';
 import { useLimits, useUser } from '../../store/sessionHooks';
-import { useToday } from '../../store/useToday';
 import { spacing } from '../../theme/tokens';
 import type { Action } from '../../ui/action';
 import { Banner } from '../../ui/Banner';
 import { EmptyState } from '../../ui/EmptyState';
-import { ListCell } from '../../ui/ListCell';
-import { SectionLabel } from '../../ui/SectionLabel';
-import { useContentPadding } from '../../ui/useContentPadding';
-import { useRefreshControl } from '../../ui/useRefreshControl';
+import { List } from '../../ui/List';
 
 export const SKELETON_ROW_COUNT = 8;
 
@@ -35,34 +29,6 @@ export interface FilingListProps {
   onShowAllTypes: () => void;
   /** Undefined when the scope is already all stocks. */
   onShowAllStocks: (() => void) | undefined;
-}
-
-type ListItem = Filing | IsoDate;
-
-function insertDateHeadings(filings: Filing[]): ListItem[] {
-  return filings.flatMap((filing, index) =>
-    filing.date === filings[index - 1]?.date ? [filing] : [filing.date, filing],
-  );
-}
-
-function DateHeading({ date }: { date: IsoDate }): ReactElement {
-  const { formatDate } = useFormat();
-  const isThisYear = useToday().startsWith(date.slice(0, 4));
-  return (
-    <SectionLabel
-      label={formatDate(date, isThisYear ? 'weekday' : 'long')}
-      isCompact
-      style={styles.heading}
-    />
-  );
-}
-
-function renderItem({ item }: { item: ListItem }): ReactElement {
-  return typeof item === 'string' ? (
-    <DateHeading date={item} />
-  ) : (
-    <FilingRow filing={item} heading="company" />
-  );
 }
 
 export function FilingList({
@@ -77,12 +43,10 @@ export function FilingList({
   // A refetch reads every loaded page again, which is too much for each return from the browser.
   const query = useGetFilingsInfiniteQuery(criteria, { refetchOnFocus: false });
   const { currentData, hasNextPage, isFetching, isFetchNextPageError, fetchNextPage } = query;
-  const items = useMemo(
-    () => insertDateHeadings(currentData?.pages.flatMap((page) => page.documents) ?? []),
+  const filings = useMemo(
+    () => currentData?.pages.flatMap(({ documents }) => documents),
     [currentData],
   );
-  const contentPadding = useContentPadding();
-  const refreshControl = useRefreshControl(() => query.refetch({ refetchCachedPages: false }));
 
   function getEmptyAction(): Action | undefined {
     if (type !== null) return { label: t('empty.showAllTypes'), onPress: onShowAllTypes };
@@ -123,28 +87,28 @@ export function FilingList({
   return (
     <>
       {!isFetchNextPageError && <OfflineBanner query={query} />}
-      <FlashList
+      <List
         // New criteria start at the top.
         key={JSON.stringify(criteria)}
         testID="filing-list"
-        data={items}
-        renderItem={renderItem}
-        CellRendererComponent={ListCell}
-        keyExtractor={(item) => (typeof item === 'string' ? item : item.receiptNo)}
-        getItemType={(item) => typeof item}
-        maintainVisibleContentPosition={{ disabled: true }}
+        data={filings}
+        keyExtractor={({ receiptNo }) => receiptNo}
+        renderItem={({ item, index }) => (
+          <>
+            {item.date !== filings?.[index - 1]?.date && <DateHeading date={item.date} />}
+            <FilingRow filing={item} heading="company" />
+          </>
+        )}
         onEndReached={() => hasNextPage && !isFetching && void fetchNextPage()}
         onEndReachedThreshold={1}
         ListEmptyComponent={<View style={styles.spaced}>{renderEmpty()}</View>}
         ListFooterComponent={currentData && <View style={styles.spaced}>{renderFooter()}</View>}
-        contentContainerStyle={contentPadding}
-        refreshControl={refreshControl}
+        onRefresh={() => query.refetch({ refetchCachedPages: false })}
       />
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  heading: { paddingTop: spacing.lg },
   spaced: { paddingTop: spacing.md },
 });

@@ -1,4 +1,5 @@
 import type { FilingType } from '@yukgak/domain/documents/feeds';
+import { FILING_TYPES } from '@yukgak/domain/documents/feeds';
 import type { Region } from '@yukgak/domain/markets';
 import { POOL_SIZE } from '@yukgak/domain/parts';
 import { useState } from 'react';
@@ -7,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { ScreenProps } from '../../app/routes';
+import { ChipRow } from '../../components/ChipRow';
 import { RegionControl } from '../../components/RegionControl';
 import { SCREEN_PADDING, spacing } from '../../theme/tokens';
 import { Screen } from '../../ui/Screen';
@@ -14,14 +16,13 @@ import { ScreenHeader } from '../../ui/ScreenHeader';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { FilingList } from './FilingList';
 import { StockFilterChip } from './StockFilterChip';
-import { TypeChips } from './TypeChips';
 import { WatchlistFilings } from './WatchlistFilings';
 
 const SCOPE_IDS = ['pool', 'watchlist', 'all'] as const;
 
 export function FilingsScreen({ route, navigation }: ScreenProps<'Filings'>): ReactElement {
   const code = route.params?.code;
-  const { t } = useTranslation('filings');
+  const { t } = useTranslation(['filings', 'stock']);
   const [type, setType] = useState<FilingType | null>(null);
   const [scopeId, setScopeId] = useState<(typeof SCOPE_IDS)[number]>('pool');
   const [region, setRegion] = useState<Region>('KR');
@@ -51,7 +52,15 @@ export function FilingsScreen({ route, navigation }: ScreenProps<'Filings'>): Re
         title={t('title')}
         actions={hasRegion && <RegionControl value={region} onChange={setRegion} />}
       />
-      <TypeChips value={type} onChange={setType} />
+      <ChipRow
+        allLabel={t('allTypes')}
+        options={Object.values(FILING_TYPES).map((value) => ({
+          value,
+          label: t(`stock:filingTypes.${value}`),
+        }))}
+        value={type}
+        onChange={setType}
+      />
       <View style={styles.scope}>
         {code === undefined ? (
           <SegmentedControl
@@ -74,5 +83,5 @@ export function FilingsScreen({ route, navigation }: ScreenProps<'Filings'>): Re
 }
 
 const styles = StyleSheet.create({
-  scope: { paddingHorizontal: SCREEN_PADDING, paddingVertical: spacing.xs },
+  scope: { paddingHorizontal: SCREEN_PADDING, paddingBottom: spacing.xs },
 });

@@ -3,21 +3,19 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { useAppNavigation } from '../../app/routes';
 import { SignInPrompt } from '../../components/account/SignInPrompt';
 import { DocumentListSkeleton } from '../../components/DocumentListSkeleton';
+import { FindStockState } from '../../components/FindStockState';
 import { QueryFallback } from '../../components/QueryFallback';
 import { useUser } from '../../store/sessionHooks';
 import { useWatchedCodes } from '../../store/watchlistHooks';
 import { spacing } from '../../theme/tokens';
-import { EmptyState } from '../../ui/EmptyState';
 import { ScrollContent } from '../../ui/ScrollContent';
 import { FilingList, SKELETON_ROW_COUNT } from './FilingList';
 import type { FilingListProps } from './FilingList';
 
 export function WatchlistFilings(listProps: Omit<FilingListProps, 'scope'>): ReactElement {
-  const { t } = useTranslation('filings');
-  const navigation = useAppNavigation();
+  const { t } = useTranslation(['filings', 'watchlist']);
   const user = useUser();
   const query = useWatchedCodes();
   const codes = query.currentData;
@@ -42,11 +40,10 @@ export function WatchlistFilings(listProps: Omit<FilingListProps, 'scope'>): Rea
         />
       );
     return (
-      <EmptyState
+      <FindStockState
         icon={Star}
-        title={t('watchlist.emptyTitle')}
+        title={t('watchlist:empty.title')}
         message={t('watchlist.message')}
-        action={{ label: t('watchlist.search'), onPress: () => navigation.navigate('Search') }}
       />
     );
   }

@@ -7,12 +7,12 @@ import { Disclaimer } from '../../components/Disclaimer';
 import { Button } from '../../ui/Button';
 
 export function HomeFooter(): ReactElement {
-  const { t } = useTranslation('home');
+  const { t } = useTranslation('methodology');
   const navigation = useAppNavigation();
   return (
     <>
       <Button
-        label={t('howScoresWork')}
+        label={t('title')}
         icon={BookOpen}
         variant="link"
         size="small"

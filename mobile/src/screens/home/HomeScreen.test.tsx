@@ -59,7 +59,9 @@ describe('Home', () => {
 
   test('names the band of each gauge', async () => {
     await renderApp({ documents: DOCUMENTS });
-    expect(screen.getByLabelText('Overheating 34, Cool. Sentiment 58, Neutral')).toBeOnTheScreen();
+    expect(
+      screen.getByLabelText('Overheating 34 (Cool), Sentiment 58 (Neutral)'),
+    ).toBeOnTheScreen();
   });
 
   test('mounts only the cards near the viewport', async () => {

@@ -1,5 +1,4 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import type { FlashListRef, ListRenderItem } from '@shopify/flash-list';
 import type { StockCard } from '@yukgak/domain/documents/home';
 import type { Region } from '@yukgak/domain/markets';
@@ -13,10 +12,8 @@ import { QueryView } from '../../components/QueryView';
 import { TabHeader } from '../../components/TabHeader';
 import { useHomeSnapshot } from '../../store/homeSnapshots';
 import { useProMovers } from '../../store/movers';
-import { ListCell } from '../../ui/ListCell';
+import { List } from '../../ui/List';
 import { Screen } from '../../ui/Screen';
-import { useContentPadding } from '../../ui/useContentPadding';
-import { useRefreshControl } from '../../ui/useRefreshControl';
 import { CardListHeading } from './CardListHeading';
 import type { UsGroupFilter } from './CardListHeading';
 import { HomeFooter } from './HomeFooter';
@@ -38,10 +35,6 @@ export function HomeScreen(): ReactElement {
 
   const list = useRef<FlashListRef<StockCard>>(null);
   useScrollToTop(list);
-  const contentPadding = useContentPadding();
-  const refreshControl = useRefreshControl(() =>
-    Promise.all([query.refetch(), proMovers?.refetch()]),
-  );
 
   const cards = useMemo(() => {
     const allCards = snapshot?.cards ?? [];
@@ -54,16 +47,12 @@ export function HomeScreen(): ReactElement {
     <Screen>
       <TabHeader title={t('common:appName')} hasLogo />
       <OfflineBanner query={query} date={snapshot?.date} />
-      <FlashList
+      <List
         ref={list}
         data={cards}
         keyExtractor={(card) => card.code}
         renderItem={renderCard}
-        CellRendererComponent={ListCell}
-        // A new day reorders the cards; following one of them would scroll the list by itself.
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={contentPadding}
-        refreshControl={refreshControl}
+        onRefresh={() => Promise.all([query.refetch(), proMovers?.refetch()])}
         testID="home-list"
         ListHeaderComponent={
           <>

@@ -1,62 +1,53 @@
-import type { MarketIndex, MarketIndexId } from '@yukgak/domain/documents/market';
-import { getMarketIndexBand } from '@yukgak/domain/marketIndexBands';
+import type { MarketIndex } from '@yukgak/domain/documents/market';
 import { Fragment } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useAppNavigation } from '../../app/routes';
+import { MARKET_INDEX_IDS } from '../../components/market/marketIndexSeries';
+import { useBandName } from '../../components/market/useBandName';
+import { useDescribeMarketIndex } from '../../components/market/useDescribeMarketIndex';
 import { createUseStyles } from '../../theme/theme';
 import { spacing } from '../../theme/tokens';
 import { Card } from '../../ui/Card';
 import { Text } from '../../ui/Text';
+import { useIsNarrowScreen } from '../../ui/useIsNarrowScreen';
 import { GaugeArc } from './GaugeArc';
 
-const INDEX_IDS: MarketIndexId[] = ['overheat', 'sentiment'];
-
 export function MarketGauges({ marketIndex }: { marketIndex: MarketIndex }): ReactElement {
-  const { t } = useTranslation(['stock', 'home']);
+  const { t } = useTranslation('stock');
   const styles = useStyles();
   const navigation = useAppNavigation();
 
-  const gauges = INDEX_IDS.map((id) => {
-    const value = marketIndex[id];
-    const band =
-      value === null
-        ? t('home:gaugeUnavailable')
-        : t(`marketIndexBands.${id}.${getMarketIndexBand(value)}`);
-    return { name: t(`marketIndexes.${id}`), value, band };
-  });
-  const summary = gauges
-    .map(({ name, value, band }) =>
-      value === null ? `${name}, ${band}` : `${name} ${value}, ${band}`,
-    )
-    .join('. ');
+  const describeMarketIndex = useDescribeMarketIndex();
+  const getBandName = useBandName();
+  const isNarrowScreen = useIsNarrowScreen();
 
   return (
     <Card
       padding="compact"
-      accessibilityLabel={summary}
+      accessibilityLabel={describeMarketIndex(marketIndex)}
       onPress={() => navigation.navigate('MarketIndex')}
       style={styles.card}
     >
-      {gauges.map(({ name, value, band }, index) => (
-        <Fragment key={name}>
+      {MARKET_INDEX_IDS.map((indexId, index) => (
+        <Fragment key={indexId}>
           {index > 0 && <View style={styles.separator} />}
           <View style={styles.gauge}>
             <Text size={12} color="muted">
-              {name}
+              {t(`marketIndexes.${indexId}`)}
             </Text>
             <View style={styles.readingRow}>
-              <View style={styles.reading}>
+              <View style={isNarrowScreen ? undefined : styles.reading}>
                 <Text size={24} weight="semibold" mono>
-                  {value ?? '–'}
+                  {marketIndex[indexId] ?? '–'}
                 </Text>
                 <Text size={12} weight="semibold" color="secondary">
-                  {band}
+                  {getBandName(indexId, marketIndex[indexId])}
                 </Text>
               </View>
-              <GaugeArc value={value} />
+              <GaugeArc value={marketIndex[indexId]} />
             </View>
           </View>
         </Fragment>

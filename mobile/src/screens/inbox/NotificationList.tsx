@@ -1,11 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import Bell from 'lucide-react-native/icons/bell';
 import { useEffect, useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAppNavigation } from '../../app/routes';
 import { ListEndNote } from '../../components/account/ListEndNote';
+import { FindStockState } from '../../components/FindStockState';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { QueryView } from '../../components/QueryView';
 import { StockListSkeleton } from '../../components/StockListSkeleton';
@@ -13,15 +12,12 @@ import { isUnread, useNotifications } from '../../store/alertHooks';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { INBOX_SIZE } from '../../store/queries/userDocuments';
 import { inboxRead, selectInboxReadAt } from '../../store/sessionSlice';
-import { EmptyState } from '../../ui/EmptyState';
-import { useContentPadding } from '../../ui/useContentPadding';
-import { useRefreshControl } from '../../ui/useRefreshControl';
+import { List } from '../../ui/List';
 import { NotificationCard } from './NotificationCard';
 
 export function NotificationList(): ReactElement {
   const { t } = useTranslation('alerts');
   const dispatch = useAppDispatch();
-  const navigation = useAppNavigation();
   const query = useNotifications({ refetchOnMountOrArgChange: true });
   const notifications = query.currentData;
   // What was unread on opening stays marked until the screen closes.
@@ -35,7 +31,7 @@ export function NotificationList(): ReactElement {
   return (
     <>
       <OfflineBanner query={query} />
-      <FlashList
+      <List
         data={notifications}
         keyExtractor={(item) =>
           item.kind === 'digest' ? item.weekOf : `${item.region}_${item.date}`
@@ -44,9 +40,7 @@ export function NotificationList(): ReactElement {
         renderItem={({ item }) => (
           <NotificationCard notification={item} isUnread={isUnread(item, readAtOnOpening)} />
         )}
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={useContentPadding()}
-        refreshControl={useRefreshControl(query.refetch)}
+        onRefresh={query.refetch}
         ListEmptyComponent={
           <QueryView
             query={query}
@@ -54,11 +48,10 @@ export function NotificationList(): ReactElement {
             errorTitle={t('inbox.errorTitle')}
           >
             {() => (
-              <EmptyState
+              <FindStockState
                 icon={Bell}
                 title={t('inbox.empty.title')}
                 message={t('inbox.empty.message')}
-                action={{ label: t('empty.action'), onPress: () => navigation.navigate('Search') }}
               />
             )}
           </QueryView>

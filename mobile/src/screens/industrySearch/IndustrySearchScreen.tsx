@@ -1,3 +1,4 @@
+import { INDUSTRY_IDS } from '@yukgak/domain/markets';
 import { POOL_SIZE } from '@yukgak/domain/parts';
 import { DEFAULT_CONDITIONS } from '@yukgak/domain/screening/criteria';
 import type { Conditions } from '@yukgak/domain/screening/criteria';
@@ -6,17 +7,19 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ScreenProps } from '../../app/routes';
+import { ChipRow } from '../../components/ChipRow';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { ScreenResults } from '../../components/screening/ScreenResults';
 import { useCriteria } from '../../components/screening/useCriteria';
+import { useFormat } from '../../components/useFormat';
 import { useScreener } from '../../store/screeners';
 import { Screen } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
 import { SegmentedControl } from '../../ui/SegmentedControl';
-import { IndustryChips } from './IndustryChips';
 
 export function IndustrySearchScreen({ route }: ScreenProps<'IndustrySearch'>): ReactElement {
   const { t } = useTranslation(['market', 'discover']);
+  const { getIndustryName } = useFormat();
   const query = useScreener('KR');
   const [criteria, updateCriteria] = useCriteria({
     range: FULL_SCORE_RANGE,
@@ -33,9 +36,11 @@ export function IndustrySearchScreen({ route }: ScreenProps<'IndustrySearch'>): 
     <Screen>
       <ScreenHeader title={t('industrySearch.title')} />
       <OfflineBanner query={query} date={query.currentData?.date} />
-      <IndustryChips
-        selectedId={conditions.industryId}
-        onSelect={(industryId) => updateConditions({ industryId })}
+      <ChipRow
+        allLabel={t('industrySearch.allIndustries')}
+        options={INDUSTRY_IDS.map((value) => ({ value, label: getIndustryName(value) }))}
+        value={conditions.industryId}
+        onChange={(industryId) => updateConditions({ industryId })}
       />
       <ScreenResults
         // A new industry starts at the top of the list.

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { InvestorFlow } from '@yukgak/domain/documents/market';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,13 +8,12 @@ import { OfflineBanner } from '../../components/OfflineBanner';
 import { QueryView } from '../../components/QueryView';
 import { useMarketFlows } from '../../store/market';
 import { radii, spacing } from '../../theme/tokens';
+import { List } from '../../ui/List';
 import { Screen } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
 import { SectionLabel } from '../../ui/SectionLabel';
 import { Skeleton } from '../../ui/Skeleton';
 import { SkeletonGroup } from '../../ui/SkeletonGroup';
-import { useContentPadding } from '../../ui/useContentPadding';
-import { useRefreshControl } from '../../ui/useRefreshControl';
 import { CumulativeFlowChart } from './CumulativeFlowChart';
 import { DailyFlowHeader, DailyFlowRow } from './DailyFlowRow';
 import { FlowTotals } from './FlowTotals';
@@ -27,20 +25,17 @@ function renderRow({ item }: { item: InvestorFlow }): ReactElement {
 export function InvestorFlowScreen(): ReactElement {
   const { t } = useTranslation('market');
   const query = useMarketFlows();
-  const contentPadding = useContentPadding();
-  const refreshControl = useRefreshControl(query.refetch);
   const flows = query.currentData ?? [];
 
   return (
     <Screen>
       <ScreenHeader title={t('flow.title')} />
       <OfflineBanner query={query} date={flows[0]?.date} />
-      <FlashList
+      <List
         data={flows}
         renderItem={renderRow}
         keyExtractor={({ date }) => date}
-        contentContainerStyle={contentPadding}
-        refreshControl={refreshControl}
+        onRefresh={query.refetch}
         ListHeaderComponent={
           flows.length === 0 ? null : (
             <>

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,12 +5,12 @@ import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../theme/tokens';
 import { Divider } from '../../ui/Divider';
+import { List } from '../../ui/List';
 import { ListRow } from '../../ui/ListRow';
 import { Screen } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
 import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
-import { useContentPadding } from '../../ui/useContentPadding';
 import licenses from './licenses.json';
 
 type PackageLicense = (typeof licenses)[number];
@@ -19,12 +18,11 @@ type PackageLicense = (typeof licenses)[number];
 /** `npm run generate-licenses` writes licenses.json. */
 export function LicensesScreen(): ReactElement {
   const { t } = useTranslation('settings');
-  const contentPadding = useContentPadding();
   const [selectedPackage, setSelectedPackage] = useState<PackageLicense | null>(null);
   return (
     <Screen>
       <ScreenHeader title={t('licenses.title')} />
-      <FlashList
+      <List
         data={licenses}
         keyExtractor={({ name }) => name}
         renderItem={({ item }) => (
@@ -35,7 +33,6 @@ export function LicensesScreen(): ReactElement {
           />
         )}
         ItemSeparatorComponent={Divider}
-        contentContainerStyle={contentPadding}
         ListHeaderComponent={
           <Text color="secondary" style={styles.introduction}>
             {t('licenses.introduction')}

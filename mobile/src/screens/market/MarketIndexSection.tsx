@@ -1,6 +1,5 @@
 import type { MarketIndex, MarketIndexId } from '@yukgak/domain/documents/market';
 import { formatNumber } from '@yukgak/domain/format';
-import { getMarketIndexBand } from '@yukgak/domain/marketIndexBands';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import { ChangeText } from '../../components/ChangeText';
 import { MarketIndexReading } from '../../components/market/MarketIndexReading';
 import { MARKET_INDEX_IDS } from '../../components/market/marketIndexSeries';
+import { useBandName } from '../../components/market/useBandName';
 import { useDescribeMarketIndex } from '../../components/market/useDescribeMarketIndex';
 import { useFormat } from '../../components/useFormat';
 import { spacing } from '../../theme/tokens';
@@ -30,9 +30,10 @@ function getIndexChange(
 
 /** `days` is oldest first. */
 export function MarketIndexSection({ days }: { days: MarketIndex[] }): ReactElement {
-  const { t } = useTranslation(['market', 'stock', 'common']);
+  const { t } = useTranslation(['market', 'stock']);
   const { formatDate } = useFormat();
   const describeMarketIndex = useDescribeMarketIndex();
+  const getBandName = useBandName();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const title = t('index.title');
   const day = days.at(-1);
@@ -66,22 +67,15 @@ export function MarketIndexSection({ days }: { days: MarketIndex[] }): ReactElem
         fullScreen="MarketIndex"
         onClose={() => setIsSheetOpen(false)}
       >
-        {MARKET_INDEX_IDS.map((indexId) => {
-          const value = day[indexId];
-          return (
-            <SummaryRow
-              key={indexId}
-              title={t(`stock:marketIndexes.${indexId}`)}
-              subtitle={
-                value === null
-                  ? t('common:noData')
-                  : t(`stock:marketIndexBands.${indexId}.${getMarketIndexBand(value)}`)
-              }
-              figure={String(value ?? '–')}
-              change={<ChangeText value={getIndexChange(day, previousDay, indexId)} />}
-            />
-          );
-        })}
+        {MARKET_INDEX_IDS.map((indexId) => (
+          <SummaryRow
+            key={indexId}
+            title={t(`stock:marketIndexes.${indexId}`)}
+            subtitle={getBandName(indexId, day[indexId])}
+            figure={String(day[indexId] ?? '–')}
+            change={<ChangeText value={getIndexChange(day, previousDay, indexId)} />}
+          />
+        ))}
         <SummaryRow
           title="KOSPI"
           subtitle={t('index.close')}

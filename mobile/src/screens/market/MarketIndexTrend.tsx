@@ -1,27 +1,22 @@
 import type { MarketIndex } from '@yukgak/domain/documents/market';
-import { Fragment, useState } from 'react';
+import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Line, Path } from 'react-native-svg';
 
-import {
-  buildLinePath,
-  getChartY,
-  getValueDomain,
-  projectValues,
-} from '../../components/chartGeometry';
+import { getChartY, getValueDomain, projectValues } from '../../components/chartGeometry';
 import { MARKET_INDEX_COLORS, MARKET_INDEX_IDS } from '../../components/market/marketIndexSeries';
+import { TREND_LINE_INSET, TrendLine } from '../../components/TrendLine';
 import { useTheme } from '../../theme/theme';
 
 const HEIGHT = 72;
-const DOT_RADIUS = 3;
 const MIDDLE_VALUE = 50;
 
 /** Both indexes on one scale, around a dashed line at 50. Decorative: the card states the figures. */
 export function MarketIndexTrend({ days }: { days: MarketIndex[] }): ReactElement {
   const { colors } = useTheme();
   const [width, setWidth] = useState(0);
-  const frame = { width, height: HEIGHT, inset: DOT_RADIUS + 1 };
+  const frame = { width, height: HEIGHT, inset: TREND_LINE_INSET };
   const domain = getValueDomain([
     MIDDLE_VALUE,
     ...days.flatMap((day) => [day.overheat, day.sentiment]),
@@ -39,29 +34,18 @@ export function MarketIndexTrend({ days }: { days: MarketIndex[] }): ReactElemen
           stroke={colors.borderStrong}
           strokeDasharray="2 4"
         />
-        {MARKET_INDEX_IDS.map((indexId) => {
-          const color = colors[MARKET_INDEX_COLORS[indexId]];
-          const points = projectValues(
-            days.map((day) => day[indexId]),
-            domain,
-            frame,
-          );
-          const lastPoint = points.at(-1);
-          return (
-            <Fragment key={indexId}>
-              <Path
-                d={buildLinePath(points)}
-                fill="none"
-                stroke={color}
-                strokeWidth={2}
-                strokeLinejoin="round"
-              />
-              {lastPoint && (
-                <Circle cx={lastPoint.x} cy={lastPoint.y} r={DOT_RADIUS} fill={color} />
-              )}
-            </Fragment>
-          );
-        })}
+        {MARKET_INDEX_IDS.map((indexId) => (
+          <TrendLine
+            key={indexId}
+            points={projectValues(
+              days.map((day) => day[indexId]),
+              domain,
+              frame,
+            )}
+            color={MARKET_INDEX_COLORS[indexId]}
+            strokeWidth={2}
+          />
+        ))}
       </Svg>
     </View>
   );

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { Mover } from '@yukgak/domain/documents/home';
 import { TIER_LIMITS } from '@yukgak/domain/limits';
 import Activity from 'lucide-react-native/icons/activity';
@@ -19,12 +18,10 @@ import { useHomeSnapshot } from '../../store/homeSnapshots';
 import { useProMovers } from '../../store/movers';
 import { spacing } from '../../theme/tokens';
 import { EmptyState } from '../../ui/EmptyState';
-import { ListCell } from '../../ui/ListCell';
+import { List } from '../../ui/List';
 import { Screen } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
 import { Text } from '../../ui/Text';
-import { useContentPadding } from '../../ui/useContentPadding';
-import { useRefreshControl } from '../../ui/useRefreshControl';
 
 function describeMove({ code, total, delta }: Mover): string {
   return `${code} · ${total - delta} → ${total}`;
@@ -38,10 +35,6 @@ export function MoversScreen({ route }: ScreenProps<'Movers'>): ReactElement {
   const snapshot = query.currentData;
   const proMovers = useProMovers(snapshot);
   const movers: Mover[] = proMovers?.currentData ?? snapshot?.movers ?? [];
-  const contentPadding = useContentPadding();
-  const refreshControl = useRefreshControl(() =>
-    Promise.all([query.refetch(), proMovers?.refetch()]),
-  );
 
   function renderFooter(): ReactElement | null {
     // A list shorter than the free tier's cap is already complete.
@@ -61,15 +54,13 @@ export function MoversScreen({ route }: ScreenProps<'Movers'>): ReactElement {
     <Screen>
       <ScreenHeader title={t('movers.title')} />
       <OfflineBanner query={query} date={snapshot?.date} />
-      <FlashList
+      <List
         data={movers}
         keyExtractor={(mover) => mover.code}
         renderItem={({ item }) => (
           <StockRow stock={item} subtitle={describeMove(item)} onPress={openStock} />
         )}
-        CellRendererComponent={ListCell}
-        contentContainerStyle={contentPadding}
-        refreshControl={refreshControl}
+        onRefresh={() => Promise.all([query.refetch(), proMovers?.refetch()])}
         ListHeaderComponent={
           snapshot?.previousDate ? (
             <Text size={13} color="muted" style={styles.period}>

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { IsoDate } from '@yukgak/domain/dates';
 import Newspaper from 'lucide-react-native/icons/newspaper';
 import { useMemo } from 'react';
@@ -13,10 +12,9 @@ import { useFormat } from '../../components/useFormat';
 import { useGetDigestQuery } from '../../store/digests';
 import { spacing } from '../../theme/tokens';
 import { EmptyState } from '../../ui/EmptyState';
+import { List } from '../../ui/List';
 import { Skeleton } from '../../ui/Skeleton';
 import { SkeletonGroup } from '../../ui/SkeletonGroup';
-import { useContentPadding } from '../../ui/useContentPadding';
-import { useRefreshControl } from '../../ui/useRefreshControl';
 import { ReportHeading } from './ReportHeading';
 import { buildReportRows } from './reportRows';
 import { ReportRowView } from './ReportRowView';
@@ -33,12 +31,11 @@ export function Report({ uid, weekOf }: { uid: string; weekOf: IsoDate }): React
   return (
     <>
       <OfflineBanner query={query} />
-      <FlashList
+      <List
         data={rows}
         getItemType={({ kind }) => kind}
         renderItem={({ item }) => <ReportRowView row={item} />}
-        contentContainerStyle={useContentPadding()}
-        refreshControl={useRefreshControl(query.refetch)}
+        onRefresh={query.refetch}
         ListHeaderComponent={digest && <ReportHeading digest={digest} />}
         ListEmptyComponent={
           <QueryView query={query} skeleton={<ReportSkeleton />} errorTitle={t('reportErrorTitle')}>

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { IsoDate } from '@yukgak/domain/dates';
 import type { Revision, RevisionCounts } from '@yukgak/domain/documents/scores';
 import { TIER_LIMITS } from '@yukgak/domain/limits';
@@ -19,11 +18,9 @@ import { useRevisions } from '../../store/revisions';
 import { useLimits } from '../../store/sessionHooks';
 import { spacing } from '../../theme/tokens';
 import { Card } from '../../ui/Card';
-import { ListCell } from '../../ui/ListCell';
+import { List } from '../../ui/List';
 import { SectionLabel } from '../../ui/SectionLabel';
 import { Text } from '../../ui/Text';
-import { useContentPadding } from '../../ui/useContentPadding';
-import { useRefreshControl } from '../../ui/useRefreshControl';
 import { RevisionRow } from './RevisionRow';
 import { RevisionsSkeleton } from './RevisionsSkeleton';
 
@@ -61,8 +58,6 @@ export function RevisionLists({ date, counts, snapshotQuery }: RevisionListsProp
   const listsQuery = useRevisions(date);
   const revisions = listsQuery.currentData;
   const query = replaceQueryData(mergeQueries([snapshotQuery, listsQuery]), revisions);
-  const contentPadding = useContentPadding();
-  const refreshControl = useRefreshControl(query.refetch);
 
   function renderItem({ item }: { item: ListItem }): ReactElement {
     switch (item.type) {
@@ -82,16 +77,14 @@ export function RevisionLists({ date, counts, snapshotQuery }: RevisionListsProp
   return (
     <>
       <OfflineBanner query={query} date={date} />
-      <FlashList
+      <List
         data={revisions ? buildItems(revisions, revisionCount) : []}
         renderItem={renderItem}
-        CellRendererComponent={ListCell}
         getItemType={({ type }) => type}
         keyExtractor={(item) =>
           item.type === 'revision' ? item.revision.code : `${item.type}-${item.direction}`
         }
-        contentContainerStyle={contentPadding}
-        refreshControl={refreshControl}
+        onRefresh={query.refetch}
         ListHeaderComponent={
           <Card style={styles.counts}>
             <RevisionCountsBar counts={counts} />

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { FlashListRef } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useCallback, useMemo, useRef, useState } from 'react';
@@ -20,12 +19,10 @@ import {
 } from '../../store/recentSearchesSlice';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
-import { ListCell } from '../../ui/ListCell';
+import { List } from '../../ui/List';
 import { Screen } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
 import { SectionLabel } from '../../ui/SectionLabel';
-import { useContentPadding } from '../../ui/useContentPadding';
-import { useRefreshControl } from '../../ui/useRefreshControl';
 import { SearchField } from './SearchField';
 import { buildSearchItems } from './searchItems';
 import type { SearchItem } from './searchItems';
@@ -39,8 +36,6 @@ export function SearchScreen({ route, navigation }: ScreenProps<'Search'>): Reac
   const compareCodes = route.params?.compareCodes;
   const recentCodes = useAppSelector(selectRecentCodes);
   const { index, date, query, isComplete } = useSearchIndex();
-  const contentPadding = useContentPadding();
-  const refreshControl = useRefreshControl(query.refetch);
   const [text, setText] = useState('');
   const list = useRef<FlashListRef<SearchItem>>(null);
   const items = useMemo(
@@ -101,19 +96,16 @@ export function SearchScreen({ route, navigation }: ScreenProps<'Search'>): Reac
         />
       </ScreenHeader>
       <OfflineBanner query={query} date={date} />
-      <FlashList
+      <List
         ref={list}
         data={items}
         renderItem={renderItem}
-        CellRendererComponent={ListCell}
         getItemType={(item) => typeof item}
         keyExtractor={(item) => (typeof item === 'string' ? item : item.code)}
-        maintainVisibleContentPosition={{ disabled: true }}
         automaticallyAdjustKeyboardInsets
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={contentPadding}
-        refreshControl={refreshControl}
+        onRefresh={query.refetch}
         ListEmptyComponent={renderEmptyState()}
       />
     </Screen>

@@ -45,7 +45,7 @@ function buildPreview(stock: StockDocument): StockPreview {
 
 export function StockDetailScreen({ route, navigation }: ScreenProps<'StockDetail'>): ReactElement {
   const { code } = route.params;
-  const { t } = useTranslation('stockDetail');
+  const { t } = useTranslation(['stockDetail', 'common']);
   const dispatch = useAppDispatch();
   const query = useStock(code);
   const [isTitleVisible, setIsTitleVisible] = useState(false);
@@ -71,7 +71,7 @@ export function StockDetailScreen({ route, navigation }: ScreenProps<'StockDetai
             icon={SearchX}
             title={t('notFound.title', { code })}
             message={t('notFound.message')}
-            action={{ label: t('notFound.action'), onPress: () => navigation.replace('Search') }}
+            action={{ label: t('common:findStock'), onPress: () => navigation.replace('Search') }}
           />
         </ScrollContent>
       </Screen>

@@ -11,7 +11,7 @@ import { EmptyState } from '../../ui/EmptyState';
 
 /** Says why a stock has no score today: a banner over its last score, or a card if it has none. */
 export function UnscoredNotice({ stock }: { stock: StockDocument }): ReactElement | null {
-  const { t } = useTranslation(['stockDetail', 'stock']);
+  const { t } = useTranslation(['stockDetail', 'stock', 'methodology']);
   const navigation = useAppNavigation();
   const openStock = useOpenStock();
   const { unscoredReason, commonShareCode, score } = stock;
@@ -23,7 +23,7 @@ export function UnscoredNotice({ stock }: { stock: StockDocument }): ReactElemen
 
   const action = commonShareCode
     ? { label: t('unscored.openCommonShare'), onPress: () => openStock(commonShareCode) }
-    : { label: t('unscored.openMethodology'), onPress: () => navigation.navigate('Methodology') };
+    : { label: t('methodology:title'), onPress: () => navigation.navigate('Methodology') };
   return (
     <EmptyState
       icon={HexagonIcon}

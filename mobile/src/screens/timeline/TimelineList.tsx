@@ -1,36 +1,35 @@
 import { skipToken } from '@reduxjs/toolkit/query';
-import { FlashList } from '@shopify/flash-list';
 import { addDays } from '@yukgak/domain/dates';
-import type { ScoreDelta } from '@yukgak/domain/documents/scores';
+import type { PartContribution, ScoreDelta } from '@yukgak/domain/documents/scores';
 import { TIER_LIMITS } from '@yukgak/domain/limits';
 import Activity from 'lucide-react-native/icons/activity';
 import { useMemo } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAppNavigation } from '../../app/routes';
 import { ListEndNote } from '../../components/account/ListEndNote';
 import { ScoreChangeRow } from '../../components/account/ScoreChangeRow';
+import { DateHeading } from '../../components/DateHeading';
+import { FindStockState } from '../../components/FindStockState';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { QueryFallback } from '../../components/QueryFallback';
 import { QueryView } from '../../components/QueryView';
 import { StockListSkeleton } from '../../components/StockListSkeleton';
-import { useFormat } from '../../components/useFormat';
 import { replaceQueryData } from '../../store/queryState';
 import { useGetTimelineInfiniteQuery } from '../../store/timeline';
 import { useToday } from '../../store/useToday';
 import { useWatchedCodes } from '../../store/watchlistHooks';
-import { EmptyState } from '../../ui/EmptyState';
-import { ListCell } from '../../ui/ListCell';
-import { SectionLabel } from '../../ui/SectionLabel';
-import { useContentPadding } from '../../ui/useContentPadding';
-import { useRefreshControl } from '../../ui/useRefreshControl';
+import { List } from '../../ui/List';
 
 const DAY_COUNT = TIER_LIMITS.pro.historyDayCount;
 
+/** The largest contribution in the direction of the change. */
+function findMainContribution({ contributions, delta }: ScoreDelta): PartContribution | undefined {
+  return contributions.find(({ hundredths }) => hundredths * delta > 0);
+}
+
 export function TimelineList({ uid }: { uid: string }): ReactElement {
   const { t } = useTranslation('watchlist');
-  const navigation = useAppNavigation();
   const startDate = addDays(useToday(), -DAY_COUNT);
   const codesQuery = useWatchedCodes();
   const codes = codesQuery.currentData;
@@ -42,20 +41,36 @@ export function TimelineList({ uid }: { uid: string }): ReactElement {
   );
   const query = replaceQueryData(codes ? timelineQuery : codesQuery, changes);
 
+  function renderFooter(): ReactElement | null {
+    if (hasNextPage) {
+      return (
+        <QueryFallback
+          query={{ ...query, refetch: fetchNextPage }}
+          skeleton={<StockListSkeleton rowCount={2} />}
+        />
+      );
+    }
+    return changes?.length ? (
+      <ListEndNote message={t('timeline.end', { count: DAY_COUNT })} />
+    ) : null;
+  }
+
   return (
     <>
+      {' '}
       <OfflineBanner query={query} />
-      <FlashList
+      <List
         data={changes}
         testID="timeline-list"
         keyExtractor={({ code, date }) => `${code}_${date}`}
         renderItem={({ item, index }) => (
-          <TimelineRow change={item} isFirstOfDate={item.date !== changes?.[index - 1]?.date} />
+          <>
+            {item.date !== changes?.[index - 1]?.date && <DateHeading date={item.date} />}
+            <ScoreChangeRow stock={item} mainContribution={findMainContribution(item)} />
+          </>
         )}
         onEndReached={() => hasNextPage && !isFetching && void fetchNextPage()}
-        CellRendererComponent={ListCell}
-        contentContainerStyle={useContentPadding()}
-        refreshControl={useRefreshControl(query.refetch)}
+        onRefresh={query.refetch}
         ListEmptyComponent={
           <QueryView
             query={query}
@@ -63,49 +78,16 @@ export function TimelineList({ uid }: { uid: string }): ReactElement {
             errorTitle={t('timeline.errorTitle')}
           >
             {() => (
-              <EmptyState
+              <FindStockState
                 icon={Activity}
                 title={t('timeline.empty.title')}
                 message={t('timeline.empty.message')}
-                action={{ label: t('empty.action'), onPress: () => navigation.navigate('Search') }}
               />
             )}
           </QueryView>
         }
-        ListFooterComponent={
-          hasNextPage ? (
-            <QueryFallback
-              query={{ ...query, refetch: fetchNextPage }}
-              skeleton={<StockListSkeleton rowCount={2} />}
-            />
-          ) : (
-            <>
-              {Boolean(changes?.length) && (
-                <ListEndNote message={t('timeline.end', { count: DAY_COUNT })} />
-              )}
-            </>
-          )
-        }
+        ListFooterComponent={renderFooter()}
       />
-    </>
-  );
-}
-
-function TimelineRow({
-  change,
-  isFirstOfDate,
-}: {
-  change: ScoreDelta;
-  isFirstOfDate: boolean;
-}): ReactElement {
-  const { formatDate } = useFormat();
-  const mainContribution = change.contributions.find(
-    ({ hundredths }) => hundredths * change.delta > 0,
-  );
-  return (
-    <>
-      {isFirstOfDate && <SectionLabel label={formatDate(change.date, 'weekday')} />}
-      <ScoreChangeRow stock={change} mainContribution={mainContribution} />
     </>
   );
 }

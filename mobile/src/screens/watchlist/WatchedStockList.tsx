@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { TIER_LIMITS } from '@yukgak/domain/limits';
 import { createWatchEntry, sortWatchEntries } from '@yukgak/domain/watchlist';
 import type { WatchSortKey } from '@yukgak/domain/watchlist';
@@ -8,8 +7,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useAppNavigation } from '../../app/routes';
 import { ScoreSummaryTiles } from '../../components/account/ScoreSummaryTiles';
+import { FindStockState } from '../../components/FindStockState';
 import { LockedRow } from '../../components/LockedRow';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { QueryView } from '../../components/QueryView';
@@ -18,17 +17,13 @@ import { useLimits } from '../../store/sessionHooks';
 import { useStocksByCode } from '../../store/useStocksByCode';
 import { useWatchlist } from '../../store/watchlistHooks';
 import { spacing } from '../../theme/tokens';
-import { EmptyState } from '../../ui/EmptyState';
-import { ListCell } from '../../ui/ListCell';
-import { useContentPadding } from '../../ui/useContentPadding';
-import { useRefreshControl } from '../../ui/useRefreshControl';
+import { List } from '../../ui/List';
 import { ProLinks } from './ProLinks';
 import { WatchlistToolbar } from './WatchlistToolbar';
 import { WatchRow } from './WatchRow';
 
 export function WatchedStockList({ uid }: { uid: string }): ReactElement {
   const { t } = useTranslation('watchlist');
-  const navigation = useAppNavigation();
   const { watchDayCount, hasScoreTracking } = useLimits();
   const [sortKey, setSortKey] = useState<WatchSortKey>('addedAt');
   const [isEditing, setIsEditing] = useState(false);
@@ -55,17 +50,14 @@ export function WatchedStockList({ uid }: { uid: string }): ReactElement {
   return (
     <>
       <OfflineBanner query={query} date={stocks?.date} />
-      <FlashList
+      <List
         data={entries}
         keyExtractor={({ code }) => code}
         renderItem={({ item }) => (
           <WatchRow entry={item} uid={uid} watchDayCount={watchDayCount} isEditing={isEditing} />
         )}
         ItemSeparatorComponent={RowSeparator}
-        maintainVisibleContentPosition={{ disabled: true }}
-        CellRendererComponent={ListCell}
-        contentContainerStyle={useContentPadding()}
-        refreshControl={useRefreshControl(query.refetch)}
+        onRefresh={query.refetch}
         ListHeaderComponent={
           hasEntries ? (
             <>
@@ -91,11 +83,10 @@ export function WatchedStockList({ uid }: { uid: string }): ReactElement {
             errorTitle={t('errorTitle')}
           >
             {() => (
-              <EmptyState
+              <FindStockState
                 icon={Star}
                 title={t('empty.title')}
                 message={t(hiddenCount > 0 ? 'empty.hiddenMessage' : 'empty.message')}
-                action={{ label: t('empty.action'), onPress: () => navigation.navigate('Search') }}
               />
             )}
           </QueryView>
