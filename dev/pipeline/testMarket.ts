@@ -11,7 +11,7 @@ export type TestMarket = Omit<ServedMarket, 'getCurrentTime'>;
  * Wednesday. A stock is halted on the 13th; the 14th has a filing deadline and a split; Korea is
  * closed on Monday the 17th; the 18th has an amendment and a delisting.
  */
-export const FIRST_DATE: IsoDate = '2026-08-12';
+const FIRST_DATE: IsoDate = '2026-08-12';
 const END_DATE: IsoDate = '2026-08-19';
 
 export function mapSecurities(

@@ -74,9 +74,9 @@ describe('the US pipeline', () => {
     expect(await pipeline.getPublishedDate('US')).toBe('2026-08-14');
   });
 
-  it('takes the closes from the price history when the batch quotes are down', async () => {
+  it('takes the closes from the price history when the batch quotes are refused', async () => {
     const pipeline = await startPipeline(market, firstLoad);
-    pipeline.server.injectFault({ host: 'naverPolling', kind: 'serverError' });
+    pipeline.server.injectFault({ host: 'naverPolling', kind: 'accessDenied' });
     await pipeline.invoke('US', '2026-08-14 07:00');
     expect(await readScores(pipeline.firestore)).toEqual(twoDayScores);
   });

@@ -28,11 +28,16 @@ const providers = createLiveProviders(server.settings);
 
 async function findProbeStocks(): Promise<ProbeStocks> {
   const security = market.histories.KR.securities[0]?.security;
+  const uncovered = market.histories.KR.securities.find(({ estimates }) => estimates.length === 0);
   const [ticker] = listUsTickers(market);
-  if (security === undefined || ticker === undefined) throw new Error('The sample market is empty');
+  if (!security || !uncovered || !ticker) throw new Error('The sample market lacks a probe stock');
   const corpCode = (await providers.filings.fetchCorpCodes())[security.code] ?? '';
   const groupNumber = getIndustryCodes(security)?.groupNumber ?? 0;
-  return { korean: { ...security, corpCode, groupNumber }, us: ticker };
+  return {
+    korean: { ...security, corpCode, groupNumber },
+    us: ticker,
+    uncoveredCode: uncovered.security.code,
+  };
 }
 const probeStocks = await findProbeStocks();
 

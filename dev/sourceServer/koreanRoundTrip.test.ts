@@ -196,7 +196,9 @@ describe('consensus', () => {
       listedStocks.map(({ security }) => consensus.fetchEstimates(security.code)),
     );
     expect(actual).toEqual(
-      listedStocks.map(({ estimates }) => estimates.at(-1)?.fiscalYears ?? []),
+      listedStocks.map(({ security, estimates }) =>
+        security.kind === 'commonShare' ? (estimates.at(-1)?.fiscalYears ?? []) : null,
+      ),
     );
   });
 

@@ -123,7 +123,7 @@ describe('SEC', () => {
       expect(company).toMatchObject({
         ...pick(ticker.stock.security, ['industryId', 'isFinancial']),
         filesQuarterlyReports: true,
-        latestReport: { receiptNo: ticker.stock.incomeStatements.at(-1)?.receiptNo },
+        latestReportReceiptNo: ticker.stock.incomeStatements.at(-1)?.receiptNo,
       });
       expect(sortBy(company?.filings ?? [], ['receiptNo'])).toMatchObject(
         sortBy(filings, ['receiptNo']).map((filing) => omit(filing, ['url'])),

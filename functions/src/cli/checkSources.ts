@@ -11,6 +11,7 @@ import { runCommand } from './runCommand';
 const PROBE_STOCKS: ProbeStocks = {
   korean: { code: '005930', nameKo: '삼성전자', corpCode: '00126380', groupNumber: 278 },
   us: { code: 'AAPL', portalCode: 'AAPL.O', cik: 320_193 },
+  uncoveredCode: '000020',
 };
 
 function checkProductionHosts(): Promise<CheckResult[]> {

@@ -2,7 +2,6 @@ import type { IsoDate } from '@yukgak/domain/dates';
 import { addSchemaVersion } from '@yukgak/domain/documents/stored';
 import type { Region } from '@yukgak/domain/markets';
 import type { Firestore } from 'firebase-admin/firestore';
-import type { Providers } from '../sources/providers';
 
 export type StockFeedName = 'news' | 'stockFlows';
 
@@ -28,7 +27,7 @@ export interface Checkpoint extends Partial<Record<StockFeedName, FeedCursor>> {
   /** Epoch milliseconds, like the times below. */
   filingsSyncTime?: number;
   digestsBuildTime?: number;
-  providerResumeTimes?: Partial<Record<keyof Providers, number>>;
+  sourceResumeTimes?: Record<string, number>;
 }
 
 /** The exclusive right to run a region's pipeline. */

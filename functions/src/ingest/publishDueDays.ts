@@ -46,7 +46,8 @@ async function freezeInputs(
   const causes = staleSteps.map(
     ({ name, staleCount, stockCount }) => `${name} lacks ${staleCount} of ${stockCount} stocks`,
   );
-  if (day.isCurrent) throw new ValidationError(`${date}: ${causes.join('; ')}`);
+  const isRecoverable = day.isCurrent || staleSteps.every(({ isCurrentOnly }) => !isCurrentOnly);
+  if (isRecoverable) throw new ValidationError(`${date}: ${causes.join('; ')}`);
   // Past estimates cannot be fetched, and scores without them would read as lost coverage.
   logger.warn('Missed day left unscored', { region, date, causes });
   return 'skipped';

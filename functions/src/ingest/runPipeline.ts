@@ -1,6 +1,5 @@
 import { getKoreanDate } from '@yukgak/domain/dates';
 import { millisecondsInMinute } from 'date-fns/constants';
-
 import { updateAccessWindows } from '../publish/updateAccessWindows';
 import { syncFilings } from './feeds/syncFilings';
 import { createInputStore } from './inputs/inputStore';

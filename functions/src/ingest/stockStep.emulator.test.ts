@@ -1,17 +1,17 @@
 import type { IsoDate } from '@yukgak/domain/dates';
 import { range } from 'es-toolkit';
-import { beforeEach, describe, expect, it, vi } from 'vitest';
+import { beforeEach, describe, expect, it } from 'vitest';
 import { SourceError } from '../sources/sourceError';
-import { createTestFirestore } from '../testing/createTestFirestore';
-import { createInputStore, type InputStore } from './inputs/inputStore';
+import type { DayRun } from './run';
 import { runStockStep, type StockStep } from './stockStep';
+import { createTestDay } from './testing/createTestDay';
 
 const STOCKS = range(20).map((index) => ({ code: `S${index}` }));
 
-let inputs: InputStore;
+let day: DayRun;
 
 beforeEach(() => {
-  inputs = createInputStore(createTestFirestore(), 'KR');
+  day = createTestDay();
 });
 
 async function runStep(
@@ -20,10 +20,9 @@ async function runStep(
   options: Partial<StockStep<{ code: string }>> & { isCurrent?: boolean } = {},
 ) {
   const { isCurrent = true, ...stepOptions } = options;
-  const logger = { info: vi.fn(), warn: vi.fn(), error: vi.fn() };
   const requestedCodes: string[] = [];
   const result = await runStockStep(
-    { inputs, logger, region: 'KR', date, isCurrent, clock: () => 0, deadline: Infinity },
+    { ...day, date, isCurrent },
     {
       name: 'estimates',
       stocks: STOCKS,

@@ -1,4 +1,4 @@
-import { addDays } from '@yukgak/domain/dates';
+import { addDays, countDaysBetween } from '@yukgak/domain/dates';
 import { chunk, shuffle } from 'es-toolkit';
 import { fetchEach } from './fetchEach';
 import {
@@ -13,6 +13,8 @@ import { assertBeforeDeadline, type DayRun } from './run';
 
 /** How old an answer may be to stand in for a request that failed. */
 export const FALLBACK_DAY_COUNT = 10;
+/** The same for a weekly request, whose answer is up to ten days old when it falls due. */
+const WEEKLY_FALLBACK_DAY_COUNT = 2 * FALLBACK_DAY_COUNT;
 
 /** Fetches one kind of fact for the stocks that need it. */
 export interface StockStep<TStock> {
@@ -23,6 +25,8 @@ export interface StockStep<TStock> {
   batchSize?: number;
   /** A stock that has no stored answer, or whose last request failed, is due in any case. */
   isDue(stock: TStock, stored: StoredFacts): boolean;
+  /** False for a stock that is asked for only weekly. Defaults to true. */
+  isDaily?(stored: StoredFacts): boolean;
   /** A stock that is absent from the result stays pending. */
   fetchFacts(stocks: TStock[], getStored: FactLookup): Promise<FactsByCode>;
   /** False discards the day's answers, as if their requests had failed. */
@@ -31,9 +35,10 @@ export interface StockStep<TStock> {
 
 export interface StepResult {
   name: StockInputName;
+  isCurrentOnly: boolean;
   stockCount: number;
   pendingCount: number;
-  /** Pending stocks without an answer in the last `FALLBACK_DAY_COUNT` days. */
+  /** Pending stocks without an answer that is recent enough to stand in. */
   staleCount: number;
 }
 
@@ -53,11 +58,11 @@ export function fetchPerStock<TStock extends { code: string }>(
 
 /** Each call asks only for what the day's stored input still lacks, and stores what it got. */
 export async function runStockStep<TStock extends { code: string }>(
-  day: Pick<DayRun, 'inputs' | 'logger' | 'region' | 'date' | 'isCurrent' | 'clock' | 'deadline'>,
+  day: DayRun,
   step: StockStep<TStock>,
 ): Promise<StepResult> {
   const { inputs, logger, region, date } = day;
-  const { name, stocks, batchSize = 1 } = step;
+  const { name, stocks, batchSize = 1, isCurrentOnly = false } = step;
   const [getStored, progress] = await Promise.all([
     loadStockFacts(inputs, [name], { startDate: date, endDate: addDays(date, -1) }),
     inputs.read(name, date),
@@ -67,13 +72,13 @@ export async function runStockStep<TStock extends { code: string }>(
     return stored.answeredDate === null || stored.isPending || step.isDue(stock, stored);
   });
 
-  const canFetch = day.isCurrent || !step.isCurrentOnly;
+  const canFetch = day.isCurrent || !isCurrentOnly;
   const remainingStocks = dueStocks.filter(({ code }) => canFetch && !progress?.facts[code]);
   // The order is random so that, on a retry, a few bad stocks in a row cannot pass for an outage.
   // The last batch is retried stock by stock, so that one bad stock does not fail the others.
   const isLastRetry = progress !== null && remainingStocks.length <= batchSize;
   const batches = chunk(shuffle(remainingStocks), isLastRetry ? 1 : batchSize);
-  const { results, errors } = await fetchEach(day, batches, (batch) =>
+  const { results, errors, isInterrupted } = await fetchEach(day, batches, (batch) =>
     step.fetchFacts(batch, getStored),
   );
 
@@ -85,16 +90,22 @@ export async function runStockStep<TStock extends { code: string }>(
     await inputs.write(name, date, { facts, pendingCodes });
   }
 
-  const oldestFallbackDate = addDays(date, -FALLBACK_DAY_COUNT);
+  function isStale(code: string): boolean {
+    const stored = getStored(code);
+    const maxAge =
+      (step.isDaily?.(stored) ?? true) ? FALLBACK_DAY_COUNT : WEEKLY_FALLBACK_DAY_COUNT;
+    return stored.answeredDate === null || countDaysBetween(stored.answeredDate, date) > maxAge;
+  }
   const result = {
     name,
+    isCurrentOnly,
     stockCount: stocks.length,
     pendingCount: pendingCodes.length,
-    staleCount: pendingCodes.filter(
-      (code) => (getStored(code).answeredDate ?? '') < oldestFallbackDate,
-    ).length,
+    staleCount: pendingCodes.filter(isStale).length,
   };
-  const cause = isPlausible ? errors[0]?.message : 'implausible answers';
+  const lacksData = canFetch && !isInterrupted && pendingCodes.length > 0;
+  const failure = errors[0]?.message ?? (lacksData ? 'no data' : null);
+  const cause = isPlausible ? failure : 'implausible answers';
   logger[cause ? 'warn' : 'info']('Step ran', { region, date, ...result, ...(cause && { cause }) });
   assertBeforeDeadline(day);
   return result;

@@ -1,17 +1,14 @@
-import { addDays, getWeekday, listDates, type DateRange, type IsoDate } from '@yukgak/domain/dates';
+import { isWeekend } from '@yukgak/domain/calendar';
+import { addDays, listDates, type DateRange, type IsoDate } from '@yukgak/domain/dates';
 
 // Korean holidays can be declared at short notice, so the pipeline visits every weekday and lets the
 // exchange's data decide.
 
-function isWeekday(date: IsoDate): boolean {
-  return getWeekday(date) % 6 !== 0;
-}
-
 export function listWeekdays(range: DateRange): IsoDate[] {
-  return listDates(range).filter(isWeekday);
+  return listDates(range).filter((date) => !isWeekend(date));
 }
 
 export function getNextWeekday(date: IsoDate): IsoDate {
   const nextDate = addDays(date, 1);
-  return isWeekday(nextDate) ? nextDate : getNextWeekday(nextDate);
+  return isWeekend(nextDate) ? getNextWeekday(nextDate) : nextDate;
 }

@@ -90,8 +90,8 @@ export type ProfitMeasure = 'operatingProfit' | 'netIncome';
 
 /** WiseReport. Its figures are those of the previous trading day. */
 export interface ConsensusProvider {
-  /** Every estimated fiscal year. Empty means no coverage. */
-  fetchEstimates(code: string): Promise<FiscalYearEstimate[]>;
+  /** Every estimated fiscal year. Empty means no coverage; null, a code that the provider does not know. */
+  fetchEstimates(code: string): Promise<FiscalYearEstimate[] | null>;
   /**
    * The provider's own values of one week, one month and three months ago, where it has any.
    * One request per fiscal year.
@@ -151,8 +151,8 @@ export interface SecCompany extends IndustryClassification {
   filesQuarterlyReports: boolean;
   /** Within the requested range. */
   filings: SourceFiling[];
-  /** The newest 10-Q, 10-K or amendment of one. The statements change only when this does. */
-  latestReport: Pick<SourceFiling, 'receiptNo' | 'date'> | null;
+  /** Of the newest 10-Q, 10-K or amendment of one. The statements change only when this does. */
+  latestReportReceiptNo: string | null;
 }
 
 /** SEC EDGAR. Null is a CIK that the SEC does not know. */

@@ -22,7 +22,7 @@ const CLOSURES: Record<Region, IsoDate[]> = {
   }),
 };
 
-function isWeekend(date: IsoDate): boolean {
+export function isWeekend(date: IsoDate): boolean {
   return getWeekday(date) % 6 === 0;
 }
 

@@ -1,5 +1,4 @@
 import { addDays, getKoreanDate } from '@yukgak/domain/dates';
-
 import { publishFilings } from '../../publish/publishFeeds';
 import type { RegionPipeline } from '../regionPipeline';
 import { isInCurrentHour, type Run } from '../run';

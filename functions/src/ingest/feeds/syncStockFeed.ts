@@ -2,7 +2,7 @@ import { getPreviousTradingDay } from '@yukgak/domain/calendar';
 import { addDays, type IsoDate } from '@yukgak/domain/dates';
 import type { NewsItem } from '@yukgak/domain/documents/feeds';
 import type { ScreenerRow } from '@yukgak/domain/documents/screener';
-import { chunk } from 'es-toolkit';
+import { chunk, shuffle } from 'es-toolkit';
 import { publishNews, readListedStocks } from '../../publish/publishFeeds';
 import { fetchEach } from '../fetchEach';
 import type { FeedCursor, StockFeedName } from '../lease';
@@ -48,12 +48,13 @@ export async function syncStockFeed<TItem>(run: Run, feed: StockFeed<TItem>): Pr
   let { nextIndex } = cursor;
   let failureCount = 0;
   for (const batch of chunk(stocks.slice(nextIndex), BATCH_SIZE)) {
-    const { results, errors, isInterrupted } = await fetchEach(run, batch, (stock) =>
+    // In a fixed order, a run of codes that the portal lacks would pass for an outage on every retry.
+    const { results, errors, isInterrupted } = await fetchEach(run, shuffle(batch), (stock) =>
       feed.fetchItems(stock, cursor),
     );
     await feed.publishItems(results.flat());
     assertBeforeDeadline(run);
-    if (isInterrupted || results.length === 0) throw errors[0];
+    if (isInterrupted) throw errors[0];
     nextIndex += batch.length;
     failureCount += errors.length;
     await lease.saveCheckpoint({ [feed.name]: { ...cursor, nextIndex } });

@@ -1,18 +1,13 @@
-import { addDays, type IsoDate } from '@yukgak/domain/dates';
+import { addDays } from '@yukgak/domain/dates';
 import type { Firestore } from 'firebase-admin/firestore';
 import type { Security, SecurityHistory } from '../../sources/marketHistory';
 import type { MarketSource } from '../../sources/marketSource';
 import { deriveStatements } from '../../sources/openDart/deriveStatements';
 import { createInputStore } from './inputStore';
+import { normalizeSeries } from './normalizeSeries';
 import { loadStockFacts, STOCK_INPUT_NAMES, type StockFacts } from './stockFacts';
 
 const POPULARITY_LOOKBACK_DAY_COUNT = 10;
-
-/** Oldest first. Of two values with one date, the one stored later wins. */
-export function normalizeSeries<TFact extends { date: IsoDate }>(facts: TFact[]): TFact[] {
-  const factsByDate = new Map(facts.map((fact) => [fact.date, fact]));
-  return [...factsByDate.values()].sort((left, right) => (left.date < right.date ? -1 : 1));
-}
 
 function buildSecurityHistory(security: Security, facts: StockFacts): SecurityHistory {
   const { incomeStatements, balanceSheets } =

@@ -21,8 +21,8 @@ export const STOCK_INPUT_NAMES = Object.keys(LOOKBACK_DAY_COUNTS) as StockInputN
 export interface StockFacts extends Omit<SecurityHistory, 'security'> {
   /** Korea: statements are derived from these on loading. */
   reports: FinancialReport[];
-  /** US: the last one is current. */
-  profiles: Omit<SecCompany, 'filings' | 'latestReport'>[];
+  /** US: one entry for each change. */
+  profiles: Omit<SecCompany, 'filings' | 'latestReportReceiptNo'>[];
 }
 
 /** A code is present once its source has answered, even if the answer held nothing new. */

@@ -45,12 +45,14 @@ function collectEstimates(
     stocks: companies,
     isCurrentOnly: true,
     isDue: ({ code }, stored) => hasCoverage(stored) || isRefreshDue(code),
+    isDaily: hasCoverage,
     isPlausible: isCoveragePlausible,
-    fetchFacts: fetchPerStock(async ({ code }) => ({
-      estimates: [
-        { date: day.date, fiscalYears: await day.providers.consensus.fetchEstimates(code) },
-      ],
-    })),
+    fetchFacts: fetchPerStock(async ({ code }, stored) => {
+      const fiscalYears = await day.providers.consensus.fetchEstimates(code);
+      // A company that loses its coverage still has a table, so a missing table is a failure.
+      if (fiscalYears === null && hasCoverage(stored)) return null;
+      return { estimates: [{ date: day.date, fiscalYears: fiscalYears ?? [] }] };
+    }),
   });
 }
 
@@ -106,6 +108,7 @@ function collectAnnouncements(
     name: 'announcements',
     stocks: covered,
     isDue: ({ code }) => isRefreshDue(code),
+    isDaily: () => false,
     fetchFacts: fetchPerStock(async ({ code, isFinancial }, stored) => {
       const nearestYear = getOwnFacts(code).estimates.at(-1)?.fiscalYears[0];
       const measure =
@@ -131,7 +134,9 @@ export async function collectConsensus(
   const covered = companies.filter(({ code }) => hasCoverage(getOwnFacts(code)));
   const targetResult = await collectTargetPrices(day, covered);
   const announcementResult = await collectAnnouncements(day, covered, isRefreshDue, getOwnFacts);
+  // In an outage, one more step of timeouts could keep every invocation from reaching the scores.
+  const isOutage = day.isCurrent && covered.every(({ code }) => getOwnFacts(code).isPending);
   // Without earlier values only the revisions are missing, so their result blocks nothing.
-  await collectEarlierEstimates(day, covered, getOwnFacts);
+  if (!isOutage) await collectEarlierEstimates(day, covered, getOwnFacts);
   return [estimateResult, targetResult, announcementResult];
 }

@@ -63,13 +63,15 @@ async function fetchSecurities(
   assertRowCount(`The listing of ${date}`, listings.length, pricedCodes.length);
 
   const industries = await ensureIndustries(day);
-  const listed = listings.map(({ isForeignIssuer, ...listing }): Security => ({
-    ...listing,
-    ...(industries[listing.code] ?? { industryId: null, isFinancial: false }),
-    delistedDate: null,
-  }));
-  const listedCodes = new Set(listed.map(({ code }) => code));
   const { securities } = await readPreviousSecurities(day);
+  const previousSecurities = new Map(securities.map((security) => [security.code, security]));
+  const listed = listings.map(({ isForeignIssuer, ...listing }): Security => {
+    // A stock that the table omits, or whose group was renamed, keeps its last industry.
+    const classification = industries[listing.code] ?? previousSecurities.get(listing.code);
+    const { industryId = null, isFinancial = false } = classification ?? {};
+    return { ...listing, industryId, isFinancial, delistedDate: null };
+  });
+  const listedCodes = new Set(listed.map(({ code }) => code));
   // A stock that still has a price is not delisted, whatever the listing omits.
   const omitted = securities.filter(
     (security) =>

@@ -15,7 +15,7 @@ import {
   hasLaterPrices,
   loadExchangeHistory,
 } from './exchangeSteps';
-import { ensureIndicators } from './indicators';
+import { ensureIndicators, loadKospiHistory } from './indicators';
 import { ensureIndustries } from './industries';
 import { getDueTime, getExpiryTime, getReleaseTime, getStartTime } from './koreanSchedule';
 import {
@@ -26,7 +26,9 @@ import {
 } from './statementSteps';
 
 async function loadHistory(run: Run, endDate: IsoDate): Promise<void> {
-  await ensureIndicators(run, await loadExchangeHistory(run, endDate));
+  const lastTradingDate = await loadExchangeHistory(run, endDate);
+  await loadKospiHistory(run, lastTradingDate);
+  await ensureIndicators(run, lastTradingDate);
 }
 
 /**

@@ -5,6 +5,7 @@ import { groupBy, isEqual, once, uniqWith } from 'es-toolkit';
 import { classifyFilingTitle } from '../../filings/classifyFilingTitle';
 import type { Security } from '../../sources/marketHistory';
 import type { FinancialReport, ReportPeriod } from '../../sources/openDart/financialReport';
+import { REPORT_BATCH_SIZE } from '../../sources/openDart/openDartProvider';
 import type { FilingsProvider, KoreanFiling } from '../../sources/providers';
 import { ensureInput, type Inputs } from '../inputs/inputStore';
 import { selectChangedFigures } from '../inputs/perShareFigures';
@@ -13,7 +14,6 @@ import type { DayRun, Run } from '../run';
 import { FALLBACK_DAY_COUNT, fetchPerStock, runStockStep, type StepResult } from '../stockStep';
 import { KOREAN_MARKETS } from './exchangeSteps';
 
-const REPORT_BATCH_SIZE = 50;
 /** Twelve quarters, the delay until the newest is filed, and the quarter that a fourth one needs. */
 const REPORT_HISTORY_DAY_COUNT = 1_220;
 const MIN_FILING_DELAY_DAY_COUNT = 30;
@@ -106,7 +106,8 @@ export async function collectReports(day: DayRun, companies: Security[]): Promis
   const fetchCorpCodes = once(providers.filings.fetchCorpCodes);
 
   function listDuePeriods(code: string, stored: StoredFacts): ReportPeriod[] {
-    if (stored.answeredDate === null) return listHistoryPeriods(date);
+    // A failed request can stay pending after its filing has left `recentInputs`.
+    if (stored.answeredDate === null || stored.isPending) return listHistoryPeriods(date);
     return (filingsByCode[code] ?? [])
       .filter(({ receiptNo }) => !isReportStored(receiptNo, stored))
       .flatMap(({ reportPeriods }) => reportPeriods);
@@ -141,6 +142,7 @@ export function collectPerShareFigures(
     name: 'perShareFigures',
     stocks: companies,
     isDue: ({ code }) => isRefreshDue(code),
+    isDaily: () => false,
     fetchFacts: fetchPerStock(async ({ code }, stored) => {
       const figures = await day.providers.portal.fetchPerShareFigures(code, day.date);
       return { perShareFigures: selectChangedFigures(figures, stored.perShareFigures) };

@@ -1,15 +1,15 @@
 import { isTradingDay } from '@yukgak/domain/calendar';
 import { getKoreanDate, type DateRange } from '@yukgak/domain/dates';
 import { once } from 'es-toolkit';
-import type { Security } from '../../sources/marketHistory';
 import type { SourceFiling } from '../../sources/marketSource';
 import { syncNews } from '../feeds/syncStockFeed';
 import { fetchEach } from '../fetchEach';
 import { readPreviousSecurities } from '../inputs/securities';
-import { loadStockFacts, type FactLookup } from '../inputs/stockFacts';
+import { loadStockFacts } from '../inputs/stockFacts';
 import type { Collection, RegionPipeline } from '../regionPipeline';
 import { assertBeforeDeadline, type DayRun, type Run } from '../run';
 import { assertRowCount } from '../validation';
+import { buildSecurities } from './buildSecurities';
 import { getDueTime, getExpiryTime, getLastClosedSession, getStartTime } from './usSchedule';
 import {
   collectPerShareFigures,
@@ -30,26 +30,6 @@ async function probeSession(
   return firstPrice.date === date ? 'open' : 'closed';
 }
 
-/** Empty for a company that files no 10-Q. */
-function buildSecurity({ code, name, nameKo }: UsCandidate, getFacts: FactLookup): Security[] {
-  const profile = getFacts(code).profiles.at(-1);
-  if (!profile?.filesQuarterlyReports) return [];
-  return [
-    {
-      code,
-      name: name ?? profile.name,
-      nameKo,
-      market: 'US',
-      industryId: profile.industryId,
-      isFinancial: profile.isFinancial,
-      kind: 'commonShare',
-      commonShareCode: null,
-      exchangeFlag: null,
-      delistedDate: null,
-    },
-  ];
-}
-
 async function collectInputs(day: DayRun): Promise<Collection> {
   const { inputs, date } = day;
   if (!isTradingDay('US', date)) return 'closed';
@@ -60,7 +40,7 @@ async function collectInputs(day: DayRun): Promise<Collection> {
   const range = { startDate: date, endDate: date };
   const statementResult = await collectStatements(day, candidates);
   const getStatements = await loadStockFacts(inputs, ['statements'], range);
-  const securities = candidates.flatMap((candidate) => buildSecurity(candidate, getStatements));
+  const securities = buildSecurities(candidates, getStatements);
   const companies = candidates.filter(({ code }) =>
     securities.some((other) => other.code === code),
   );

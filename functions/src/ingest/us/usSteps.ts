@@ -7,7 +7,6 @@ import { LOOKBACK_DAY_COUNTS, type FactLookup } from '../inputs/stockFacts';
 import { createRotation, WEEKLY_ROTATION_PERIOD } from '../rotation';
 import { fetchOptionalInput, type DayRun } from '../run';
 import { fetchPerStock, runStockStep, type StepResult } from '../stockStep';
-
 import type { UsCandidate } from './usUniverse';
 
 /** Twelve quarters, and the delay until the newest is filed. */
@@ -24,10 +23,10 @@ export function collectStatements(day: DayRun, candidates: UsCandidate[]): Promi
     fetchFacts: fetchPerStock(async (stock, stored) => {
       const company = await sec.fetchCompany(stock, { startDate: date, endDate: date });
       if (!company) return {};
-      const { filings, latestReport, ...profile } = company;
+      const { filings, latestReportReceiptNo, ...profile } = company;
       const profiles = isEqual(profile, stored.profiles.at(-1)) ? [] : [profile];
       const isUpToDate = stored.balanceSheets.some(
-        ({ receiptNo }) => receiptNo === latestReport?.receiptNo,
+        ({ receiptNo }) => receiptNo === latestReportReceiptNo,
       );
       const statements =
         isUpToDate || !profile.filesQuarterlyReports
@@ -99,6 +98,7 @@ export function collectPerShareFigures(
   return runStockStep(day, {
     name: 'perShareFigures',
     stocks: companies,
+    isDaily: () => false,
     isDue: ({ code }, { answeredDate }) =>
       (day.isCurrent && isInRotation(code)) ||
       getFacts(code).balanceSheets.some(

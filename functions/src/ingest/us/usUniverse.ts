@@ -1,9 +1,10 @@
 import { addDays, type IsoDate } from '@yukgak/domain/dates';
 import { sortBy, uniq, uniqBy } from 'es-toolkit';
 import { US_EXCHANGES, type UsListing, type UsStock } from '../../sources/providers';
+import { fetchEach } from '../fetchEach';
 import { ensureInput } from '../inputs/inputStore';
-import { fetchOptionalInput, type DayRun } from '../run';
-import { assertRowCount } from '../validation';
+import { assertBeforeDeadline, fetchOptionalInput, type DayRun } from '../run';
+import { assertRowCount, ValidationError } from '../validation';
 import { getLastClosedSession } from './usSchedule';
 
 /** More than either exchange lists, so that a stock that is absent is delisted. */
@@ -20,43 +21,76 @@ export interface UsCandidate extends UsStock, Omit<UsListing, 'portalCode'> {
 export interface UsUniverse {
   /** Largest first. */
   candidates: UsCandidate[];
-  /** Of every stock on the two exchanges. */
-  listingCount: number;
   /** Null when the ranking was unavailable; scoring then uses trading value. */
   popularCodes: string[] | null;
+}
+
+type Registrant = UsListing & Pick<UsCandidate, 'cik'>;
+
+/**
+ * One listing of each company, largest first. A company keeps its share class from day to day; a new
+ * one takes its most popular class, or else its largest, since its notes and warrants are listed too.
+ */
+function selectShareClasses(
+  registrants: Registrant[],
+  previousCandidates: Map<string, UsCandidate>,
+  ranking: string[],
+): Registrant[] {
+  const preferredFirst = sortBy(registrants, [
+    ({ code }) => !previousCandidates.has(code),
+    ({ code }) => (ranking.includes(code) ? ranking.indexOf(code) : ranking.length),
+    ({ marketCap }) => -marketCap,
+  ]);
+  return sortBy(
+    uniqBy(preferredFirst, ({ cik }) => cik),
+    [({ marketCap }) => -marketCap],
+  );
+}
+
+/** A company whose search fails is left out for the day, unless many do. */
+async function buildCandidates(
+  day: DayRun,
+  companies: Registrant[],
+  previousCandidates: Map<string, UsCandidate>,
+): Promise<UsCandidate[]> {
+  const marketCapDate = getLastClosedSession(day.clock());
+  const { results, errors } = await fetchEach(day, companies, async (company) => {
+    const portalCode =
+      company.portalCode ??
+      previousCandidates.get(company.code)?.portalCode ??
+      (await day.providers.usPortal.fetchPortalCode(company.code));
+    return portalCode ? [{ ...company, portalCode, marketCapDate }] : [];
+  });
+  assertBeforeDeadline(day);
+  if (errors[0]) day.logger.warn('Portal code search failed', { cause: errors[0].message });
+  assertRowCount('The list of US portal codes', results.length, companies.length);
+  return sortBy(results.flat(), [({ marketCap }) => -marketCap, 'code']);
 }
 
 async function fetchUniverse(day: DayRun): Promise<UsUniverse> {
   const { providers, inputs, date } = day;
   const { usPortal, sec } = providers;
   const previous = (await inputs.readLatest('usUniverse', addDays(date, -1)))?.value;
+  const previousCandidates = new Map(previous?.candidates.map((stock) => [stock.code, stock]));
   const [ciks, ...listingsByExchange] = await Promise.all([
     sec.fetchCiks(),
     ...US_EXCHANGES.map((exchange) => usPortal.fetchLargestListings(exchange, MAX_LISTING_COUNT)),
   ]);
-  const listings = listingsByExchange.flat();
-  assertRowCount('The US listing', listings.length, previous?.listingCount ?? 1);
-  const ranking = day.isCurrent
-    ? await fetchOptionalInput(day, 'popularity', usPortal.fetchPopularCodes)
-    : null;
-
-  // A company keeps its share class from day to day; a new one takes its most popular class.
-  const previousCandidates = new Map(previous?.candidates.map((stock) => [stock.code, stock]));
-  const registrants = listings.flatMap((listing) => {
+  const registrants = listingsByExchange.flat().flatMap((listing) => {
     const cik = ciks[listing.code] ?? previousCandidates.get(listing.code)?.cik;
     return cik === undefined ? [] : { ...listing, cik };
   });
-  const companies = uniqBy(
-    sortBy(registrants, [
-      ({ code }) => !previousCandidates.has(code),
-      ({ code }) => !ranking?.includes(code),
-    ]),
-    ({ cik }) => cik,
-  ).sort((left, right) => right.marketCap - left.marketCap);
-  const popularCompanies = (ranking ?? []).flatMap(
+  const remainingCount = registrants.filter(({ code }) => previousCandidates.has(code)).length;
+  assertRowCount('The US listing of earlier candidates', remainingCount, previousCandidates.size);
+
+  const ranking =
+    (day.isCurrent
+      ? await fetchOptionalInput(day, 'popularity', usPortal.fetchPopularCodes)
+      : null) ?? [];
+  const companies = selectShareClasses(registrants, previousCandidates, ranking);
+  const popularCompanies = ranking.flatMap(
     (code) => companies.find(({ cik }) => cik === ciks[code]) ?? [],
   );
-
   // A stock that left the list would be published as delisted, so it stays while it is listed.
   const selectedCompanies = companies.filter(
     (company, index) =>
@@ -65,20 +99,11 @@ async function fetchUniverse(day: DayRun): Promise<UsUniverse> {
       previousCandidates.has(company.code),
   );
 
-  const marketCapDate = getLastClosedSession(day.clock());
-  const candidates: UsCandidate[] = [];
-  for (const company of selectedCompanies) {
-    const portalCode =
-      company.portalCode ??
-      previousCandidates.get(company.code)?.portalCode ??
-      (await usPortal.fetchPortalCode(company.code));
-    if (portalCode) candidates.push({ ...company, portalCode, marketCapDate });
-  }
-  assertRowCount('The list of US candidates', candidates.length, previousCandidates.size || 1);
+  const candidates = await buildCandidates(day, selectedCompanies, previousCandidates);
+  if (candidates.length === 0) throw new ValidationError('The list of US candidates is empty');
   return {
     candidates,
-    listingCount: listings.length,
-    popularCodes: ranking?.length ? uniq(popularCompanies).map(({ code }) => code) : null,
+    popularCodes: ranking.length > 0 ? uniq(popularCompanies).map(({ code }) => code) : null,
   };
 }
 

@@ -10,10 +10,12 @@ import {
   summarizeStatements,
 } from './summaries';
 
-/** Companies for which every endpoint has data. The Korean one has a December year end. */
 export interface ProbeStocks {
+  /** Every endpoint has data for this company, which has a December year end, and for `us`. */
   korean: { code: string; nameKo: string; corpCode: string; groupNumber: number };
   us: UsStock & { cik: number };
+  /** A Korean company without analyst coverage, whose replies may hold no data but must parse. */
+  uncoveredCode: string;
 }
 
 const RANGE_DAY_COUNT = 30;
@@ -62,6 +64,20 @@ function listKoreanChecks(
   };
 }
 
+function listUncoveredChecks(
+  { portal, consensus }: Providers,
+  code: string,
+): Record<string, Check> {
+  return {
+    'Naver target price, without coverage': async () => ({
+      targetPrice: await portal.fetchTargetPrice(code),
+    }),
+    'WiseReport surprises, without coverage': async () => ({
+      announcements: await consensus.fetchAnnouncements(code, 'operatingProfit'),
+    }),
+  };
+}
+
 function listUsChecks(
   { usPortal, sec }: Providers,
   stock: ProbeStocks['us'],
@@ -98,6 +114,7 @@ export async function checkLiveSources(
   const date = getPreviousTradingDay('KR', getPreviousTradingDay('KR', getKoreanDate(time)));
   const checks = {
     ...listKoreanChecks(providers, stocks.korean, date),
+    ...listUncoveredChecks(providers, stocks.uncoveredCode),
     ...listUsChecks(providers, stocks.us, date),
   };
   const results: CheckResult[] = [];

@@ -33,6 +33,22 @@ test('a changed field fails and is named', async () => {
   ).toMatchObject([{ status: 'failed', message: expect.stringContaining('JsonData.0.OP') }]);
 });
 
+test('an exchange recording fails on a single invalid row', async () => {
+  const row = {
+    BAS_DD: '20260821',
+    ISU_CD: '100010',
+    TDD_CLSPRC: '100',
+    CMPPREVDD_PRC: '0',
+    ACC_TRDVOL: '1',
+    ACC_TRDVAL: '100',
+    MKTCAP: '1000',
+  };
+  const body = { OutBlock_1: [row, row, { ...row, TDD_CLSPRC: 'text' }] };
+  expect(await checkFile('krx_open_api/stk_bydd_trd_20260821.json', body)).toMatchObject([
+    { status: 'failed', message: '1 of 3 rows are invalid' },
+  ]);
+});
+
 test('a recording without the data that its name promises fails', async () => {
   expect(await checkFile(ESTIMATES_PATH, { JsonData: [] })).toMatchObject([
     { status: 'failed', message: 'expected data, got no data' },

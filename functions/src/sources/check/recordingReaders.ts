@@ -8,7 +8,12 @@ import { REPORT_CODES } from '../openDart/openDartProvider';
 import type { KoreanMarket } from '../providers';
 import { SourceError, type SourceErrorReason } from '../sourceError';
 import { ALL_DATES, readFullStatements, type Recording } from './recordings';
-import { requireKnownGroups, summarizeReports, summarizeStatements } from './summaries';
+import {
+  requireAllRows,
+  requireKnownGroups,
+  summarizeReports,
+  summarizeStatements,
+} from './summaries';
 
 /** `captures` are the groups of the pattern that matched the file's path. */
 type Reader = (recording: Recording, captures: string[]) => Promise<unknown>;
@@ -58,13 +63,19 @@ function createDartErrorReader(reason: SourceErrorReason): Reader {
 export const RECORDING_READERS: [RegExp, Reader][] = [
   [
     /^krx_open_api\/(stk|ksq)_bydd_trd_(\d{8})/,
-    ({ providers }, [prefix, date]) =>
-      providers.exchange.fetchPrices(getMarket(prefix), parseDate(date)),
+    async ({ providers, body }, [prefix, date]) =>
+      requireAllRows(
+        await providers.exchange.fetchPrices(getMarket(prefix), parseDate(date)),
+        body,
+      ),
   ],
   [
     /^krx_open_api\/(stk|ksq)_isu_base_info_(\d{8})/,
-    ({ providers }, [prefix, date]) =>
-      providers.exchange.fetchListings(getMarket(prefix), parseDate(date)),
+    async ({ providers, body }, [prefix, date]) =>
+      requireAllRows(
+        await providers.exchange.fetchListings(getMarket(prefix), parseDate(date)),
+        body,
+      ),
   ],
   [
     /^krx_open_api\/kospi_dd_trd_(\d{8})/,

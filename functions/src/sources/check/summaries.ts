@@ -1,4 +1,6 @@
 import { mapValues } from 'es-toolkit';
+import { z } from 'zod';
+import { parseJson } from '../http/parseJson';
 import type { FinancialReport } from '../openDart/financialReport';
 import type { IndustryGroup, Statements } from '../providers';
 
@@ -42,4 +44,13 @@ export function requireKnownGroups(groups: IndustryGroup[]): IndustryGroup[] {
   if (unknownGroups.length === 0) return groups;
   const names = unknownGroups.map((group) => `${group.groupNumber} ${group.name}`);
   throw new Error(`the industry table lacks these groups: ${names.join(', ')}`);
+}
+
+/** Throws when the adapter left out an invalid row of `body`, a KRX reply. */
+export function requireAllRows(rows: object[] | null, body: Uint8Array): object[] | null {
+  const rowCount = parseJson(z.object({ OutBlock_1: z.array(z.unknown()) }), body).OutBlock_1
+    .length;
+  const invalidCount = rowCount - (rows?.length ?? 0);
+  if (invalidCount > 0) throw new Error(`${invalidCount} of ${rowCount} rows are invalid`);
+  return rows;
 }

@@ -4,7 +4,10 @@ import type { ConnectionSettings, HostSettings } from '../sourceSettings';
 
 const networkErrorSchema = z.object({ cause: z.object({ code: z.string() }) });
 
-async function readBody(response: Response, maxBodyBytes: number): Promise<Uint8Array> {
+async function readBody(
+  response: Response,
+  maxBodyBytes: number,
+): Promise<Uint8Array<ArrayBuffer>> {
   const chunks: Uint8Array[] = [];
   let byteCount = 0;
   for await (const chunk of response.body ?? []) {

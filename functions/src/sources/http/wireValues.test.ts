@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import {
+  createRowsSchema,
   dateSchema,
   formatCompactDate,
   koreanCodeSchema,
@@ -103,4 +104,19 @@ test('textSchema decodes entities once and leaves the rest literal', () => {
 
 test.each(['0126Z0', '0126E0', '005930'])('koreanCodeSchema keeps %s as text', (code) => {
   expect(koreanCodeSchema.parse(code)).toBe(code);
+});
+
+describe('createRowsSchema', () => {
+  const schema = createRowsSchema(koreanCodeSchema);
+
+  test('leaves out an invalid row', () => {
+    expect(schema.parse(['100010', null, '0126E0'])).toEqual(['100010', '0126E0']);
+  });
+
+  test('names the invalid rows when they are the majority', () => {
+    expect(schema.safeParse(['100010', 1, 2]).error?.issues).toMatchObject([
+      { path: [1] },
+      { path: [2] },
+    ]);
+  });
 });

@@ -52,6 +52,20 @@ export const textSchema = z
   .string()
   .transform((text) => decodeHTMLStrict(text).replace(/\s+/g, ' ').trim());
 
+/**
+ * A list without its invalid rows, so that one company's row cannot fail a whole market. When most
+ * rows are invalid the format has changed, and the list fails with their issues.
+ */
+export function createRowsSchema<TRow>(rowSchema: z.ZodType<TRow>): z.ZodType<TRow[]> {
+  return z
+    .array(z.unknown())
+    .transform((rows) => {
+      const validRows = rows.filter((row) => rowSchema.safeParse(row).success);
+      return validRows.length >= rows.length / 2 ? validRows : rows;
+    })
+    .pipe(z.array(rowSchema));
+}
+
 export function formatCompactDate(date: IsoDate): string {
   return date.replaceAll('-', '');
 }

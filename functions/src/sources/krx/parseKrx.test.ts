@@ -49,6 +49,11 @@ describe('parsePrices', () => {
     ]);
   });
 
+  test("one stock's invalid row does not fail the market", () => {
+    const prices = parsePriceRows(createPriceRow({ ISU_CD: 'K7' }), createPriceRow());
+    expect(prices).toMatchObject([{ code: '0126E0' }]);
+  });
+
   test('keeps the close of a halted stock', () => {
     const row = createPriceRow({
       TDD_OPNPRC: '0',

@@ -3,6 +3,7 @@ import { omit, zip } from 'es-toolkit';
 import { z } from 'zod';
 import { decodeJson, validateValue } from '../http/parseJson';
 import {
+  createRowsSchema,
   dateSchema,
   koreanCodeSchema,
   nullableNumberSchema,
@@ -39,7 +40,10 @@ function parseRows<TRow>(rowSchema: z.ZodType<TRow>, body: Uint8Array): TRow[] |
     if (error.respCode === '401') throw new SourceError('accessDenied', detail);
     throw new SourceError(error.respCode === '429' ? 'quotaExceeded' : 'unavailable', detail);
   }
-  const rows = validateValue(z.object({ OutBlock_1: z.array(rowSchema) }), json).OutBlock_1;
+  const rows = validateValue(
+    z.object({ OutBlock_1: createRowsSchema(rowSchema) }),
+    json,
+  ).OutBlock_1;
   return rows.length > 0 ? rows : null;
 }
 

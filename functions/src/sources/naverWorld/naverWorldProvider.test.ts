@@ -10,6 +10,7 @@ function createProvider(body: unknown) {
 test('the code search takes the exact ticker in the US', async () => {
   const items = [
     { code: 'ABC.B', nationCode: 'HKG', reutersCode: '1234.HK' },
+    { code: 'ABCX', nationCode: null, reutersCode: null },
     { code: 'ABC.A', nationCode: 'USA', reutersCode: 'ABCa' },
     { code: 'ABC B', nationCode: 'USA', reutersCode: 'ABCb' },
   ];
@@ -34,6 +35,19 @@ test('the list is read page by page up to the requested count', async () => {
     return Response.json({ stocks });
   });
   expect((await usPortal.fetchLargestListings('NYSE', 150)).at(-1)?.code).toBe('P2N49');
+});
+
+test('a row without a ticker neither fails nor ends the list', async () => {
+  const { usPortal } = createReplayProviders(async (request) => {
+    const isFirstPage = new URL(request.url).searchParams.get('page') === '1';
+    const symbolCodes = isFirstPage ? [null, ...Array(99).fill('AAA')] : ['BBB'];
+    const row = { stockEndType: 'stock', marketValueRaw: '1000' };
+    return Response.json({ stocks: symbolCodes.map((symbolCode) => ({ ...row, symbolCode })) });
+  });
+  expect(await usPortal.fetchLargestListings('NYSE', 200)).toMatchObject([
+    { code: 'AAA' },
+    { code: 'BBB' },
+  ]);
 });
 
 test('the price history keeps to its range, with the close before it as the first base price', async () => {

@@ -1,44 +1,51 @@
 import { uniq } from 'es-toolkit';
 import { z } from 'zod';
-import { parseJson } from '../http/parseJson';
-import { nullableNumberSchema, textSchema } from '../http/wireValues';
+import { decodeJson, parseJson, validateValue } from '../http/parseJson';
+import { createRowsSchema, nullableNumberSchema, textSchema } from '../http/wireValues';
 import { cleanCompanyName } from '../listing/companyNames';
 import type { UsListing } from '../providers';
 import { usCodeSchema } from '../usCode';
 
 const listingsSchema = z.object({
-  stocks: z.array(
+  stocks: createRowsSchema(
     z.object({
       symbolCode: usCodeSchema,
       reutersCode: z.string().nullish(),
       stockName: textSchema.nullish(),
       stockNameEng: textSchema.nullish(),
       stockEndType: z.string(),
-      // One obscure row without it must not fail the list; a first page without any does.
+      // The last pages hold unpriced stocks; a first page without any value fails.
       marketValueRaw: nullableNumberSchema.optional(),
     }),
   ),
 });
 
+const unvalidatedListingsSchema = z.object({ stocks: z.array(z.unknown()) });
+
 const searchSchema = z.object({
   result: z.object({
     items: z.array(
-      z.object({ code: usCodeSchema, nationCode: z.string(), reutersCode: z.string() }),
+      z.object({
+        code: usCodeSchema,
+        nationCode: z.string().nullable(),
+        reutersCode: z.string().nullable(),
+      }),
     ),
   }),
 });
 
 const popularSchema = z.object({
-  items: z.array(
+  items: createRowsSchema(
     z.object({
       price: z.object({ symbolCode: usCodeSchema, stockEndType: z.string().optional() }),
     }),
   ),
 });
 
+/** `rowCount` includes the rows that are left out, so it tells whether the page is the last. */
 export function parseListingsPage(body: Uint8Array): { listings: UsListing[]; rowCount: number } {
-  const { stocks } = parseJson(listingsSchema, body);
-  const listings = stocks.flatMap((stock) => {
+  const json = decodeJson(body);
+  const listings = validateValue(listingsSchema, json).stocks.flatMap((stock) => {
     if (stock.stockEndType !== 'stock' || !stock.marketValueRaw) return [];
     return {
       code: stock.symbolCode,
@@ -48,7 +55,7 @@ export function parseListingsPage(body: Uint8Array): { listings: UsListing[]; ro
       marketCap: stock.marketValueRaw,
     };
   });
-  return { listings, rowCount: stocks.length };
+  return { listings, rowCount: validateValue(unvalidatedListingsSchema, json).stocks.length };
 }
 
 /** The search also returns other tickers and the company's listings in other countries. */

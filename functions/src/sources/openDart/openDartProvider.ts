@@ -10,7 +10,7 @@ import { parseFilingsPage } from './parseFilings';
 import { parseMissingAmounts, parseReports } from './parseReports';
 
 const FILINGS_PAGE_SIZE = 100;
-const REPORT_BATCH_SIZE = 50;
+export const REPORT_BATCH_SIZE = 50;
 const CORP_CLASSES: Record<KoreanMarket, string> = { KOSPI: 'Y', KOSDAQ: 'K' };
 export const REPORT_CODES: Record<FiscalQuarter, string> = {
   1: '11013',

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { buildDartViewerUrl } from '../../filings/dartViewerUrl';
-import { dateSchema, koreanCodeSchema, textSchema } from '../http/wireValues';
+import { createRowsSchema, dateSchema, koreanCodeSchema, textSchema } from '../http/wireValues';
 import type { KoreanFiling } from '../providers';
 import type { FiscalQuarter, ReportPeriod } from './financialReport';
 import { parseEnvelope } from './parseEnvelope';
@@ -19,7 +19,7 @@ export const receiptNoSchema = z.string().regex(/^\d{14}$/, 'expected 14 digits'
 // `flr_nm` is left out on purpose: it can be a private person's name.
 const pageSchema = z.object({
   total_page: z.number(),
-  list: z.array(
+  list: createRowsSchema(
     z.object({
       corp_code: z.string(),
       stock_code: z.string(),

@@ -2,8 +2,7 @@ import { groupBy, mapValues } from 'es-toolkit';
 import { z } from 'zod';
 import { buildDartViewerUrl } from '../../filings/dartViewerUrl';
 import { validateValue } from '../http/parseJson';
-import { dateSchema, nullableNumberSchema } from '../http/wireValues';
-import { SourceError } from '../sourceError';
+import { createRowsSchema, dateSchema, nullableNumberSchema } from '../http/wireValues';
 import type {
   BalanceAmounts,
   FinancialReport,
@@ -53,11 +52,11 @@ const summaryRowSchema = amountRowSchema
     stock_code: z.string(),
     fs_div: z.enum(['CFS', 'OFS']),
     account_nm: z.string(),
-    thstrm_dt: z.string(),
+    thstrm_dt: spanSchema,
     currency: z.string(),
   })
   .transform((row) => ({ ...row, account: row.account_nm }));
-type SummaryRow = z.output<typeof summaryRowSchema> & { dates: z.output<typeof spanSchema> };
+type SummaryRow = z.output<typeof summaryRowSchema>;
 
 const fullRowSchema = amountRowSchema
   .extend({ account_id: z.string() })
@@ -95,14 +94,14 @@ function buildReport(companyRows: SummaryRow[], fiscalQuarter: FiscalQuarter): F
   const rows: SummaryRow[] = CFS ?? OFS;
   const [firstRow] = rows;
   if (firstRow === undefined) return [];
-  const [startDate, endDate] = rows.find((row) => row.sj_div === 'IS')?.dates ?? [];
+  const [startDate, endDate] = rows.find((row) => row.sj_div === 'IS')?.thstrm_dt ?? [];
   return [
     {
       code: firstRow.stock_code,
       corpCode: firstRow.corp_code,
       fiscalQuarter,
       fiscalYearStart: startDate ?? null,
-      periodEnd: endDate ?? firstRow.dates[0],
+      periodEnd: endDate ?? firstRow.thstrm_dt[0],
       filedDate: validateValue(dateSchema, firstRow.rcept_no.slice(0, 8)),
       receiptNo: firstRow.rcept_no,
       url: buildDartViewerUrl(firstRow.rcept_no),
@@ -115,16 +114,9 @@ function buildReport(companyRows: SummaryRow[], fiscalQuarter: FiscalQuarter): F
 
 /** `fnlttMultiAcnt`: the summary accounts of several companies. */
 export function parseReports(body: Uint8Array, fiscalQuarter: FiscalQuarter): FinancialReport[] {
-  const rows = parseEnvelope(z.object({ list: z.array(summaryRowSchema) }), body)?.list ?? [];
-  // One company's unreadable date must not fail the other 49 of its batch.
-  const datedRows = rows.flatMap((row) => {
-    const dates = spanSchema.safeParse(row.thstrm_dt).data;
-    return dates === undefined ? [] : { ...row, dates };
-  });
-  if (rows.length > 0 && datedRows.length === 0) {
-    throw new SourceError('invalidResponse', 'no row has a valid thstrm_dt');
-  }
-  return Object.values(groupBy(datedRows, (row) => row.corp_code)).flatMap((companyRows) =>
+  const rows =
+    parseEnvelope(z.object({ list: createRowsSchema(summaryRowSchema) }), body)?.list ?? [];
+  return Object.values(groupBy(rows, (row) => row.corp_code)).flatMap((companyRows) =>
     buildReport(companyRows, fiscalQuarter),
   );
 }
@@ -138,7 +130,7 @@ function fillAmounts<TAccount extends string>(
 
 /** `fnlttSinglAcntAll`: `report` with its null amounts filled, if `body` is of the same version. */
 export function parseMissingAmounts(body: Uint8Array, report: FinancialReport): FinancialReport {
-  const rows = parseEnvelope(z.object({ list: z.array(fullRowSchema) }), body)?.list ?? [];
+  const rows = parseEnvelope(z.object({ list: createRowsSchema(fullRowSchema) }), body)?.list ?? [];
   const versionRows = rows.filter((row) => row.rcept_no === report.receiptNo);
   const amounts = extractAmounts(versionRows, report.fiscalQuarter);
   return {

@@ -2,6 +2,7 @@ import type { IsoDate } from '@yukgak/domain/dates';
 import { groupBy, isEqual, mapValues, sortBy, uniqBy } from 'es-toolkit';
 import { z } from 'zod';
 import { parseJson, validateValue } from '../http/parseJson';
+import { createRowsSchema } from '../http/wireValues';
 import type { Report } from '../marketHistory';
 import type { Statements } from '../providers';
 import { accessionNumberSchema, getFilingUrl, isPeriodicForm } from './secFilings';
@@ -46,7 +47,9 @@ const factSchema = z.object({
   filed: z.iso.date(),
 });
 
-const conceptSchema = z.object({ units: z.object({ USD: z.array(factSchema).default([]) }) });
+const conceptSchema = z.object({
+  units: z.object({ USD: createRowsSchema(factSchema).default([]) }),
+});
 
 type Amounts<TAccount extends string> = Record<TAccount, number | null>;
 

@@ -28,7 +28,7 @@ test('a company has its filings within the range and its latest report from any 
     industryId: 'semiconductors',
     isFinancial: false,
     filesQuarterlyReports: true,
-    latestReport: { receiptNo: '0000000012-26-000001', date: '2026-08-05' },
+    latestReportReceiptNo: '0000000012-26-000001',
     filings: [
       {
         receiptNo: '0000000012-26-000002',

@@ -2,7 +2,13 @@ import type { DateRange } from '@yukgak/domain/dates';
 import { zip } from 'es-toolkit';
 import { z } from 'zod';
 import { parseJson } from '../http/parseJson';
-import { dateSchema, nullableNumberSchema, sortByDate, textSchema } from '../http/wireValues';
+import {
+  createRowsSchema,
+  dateSchema,
+  nullableNumberSchema,
+  sortByDate,
+  textSchema,
+} from '../http/wireValues';
 import { cleanCompanyName } from '../listing/companyNames';
 import type { SourceFiling } from '../marketSource';
 import type { SecCompany } from '../providers';
@@ -14,8 +20,10 @@ import { classifySicCode } from './sicIndustries';
 const STATE_SUFFIX = /\s*\/[A-Z]{2,3}\/?$/;
 
 const tickersSchema = z
-  .record(z.string(), z.object({ cik_str: z.number(), ticker: usCodeSchema }))
-  .refine((entries) => Object.keys(entries).length > 0, 'expected at least one ticker');
+  .record(z.string(), z.unknown())
+  .transform((entries): unknown => Object.values(entries))
+  .pipe(createRowsSchema(z.object({ cik_str: z.number(), ticker: usCodeSchema })))
+  .refine((entries) => entries.length > 0, 'expected at least one ticker');
 
 const submissionsSchema = z.object({
   name: textSchema,
@@ -37,7 +45,7 @@ const submissionsSchema = z.object({
 });
 
 export function parseCiks(body: Uint8Array): Record<string, number> {
-  const entries = Object.values(parseJson(tickersSchema, body));
+  const entries = parseJson(tickersSchema, body);
   return Object.fromEntries(entries.map((entry) => [entry.ticker, entry.cik_str]));
 }
 
@@ -63,7 +71,6 @@ export function parseCompany(
       } satisfies SourceFiling;
     },
   );
-  const latestReport = filings.find((filing) => isPeriodicForm(filing.secForm.form));
   return {
     name: cleanCompanyName(company.name.replace(STATE_SUFFIX, '')),
     ...classifySicCode(company.sic),
@@ -71,8 +78,7 @@ export function parseCompany(
     filings: sortByDate(
       filings.filter(({ date }) => date >= range.startDate && date <= range.endDate),
     ),
-    latestReport: latestReport
-      ? { receiptNo: latestReport.receiptNo, date: latestReport.date }
-      : null,
+    latestReportReceiptNo:
+      filings.find(({ secForm }) => isPeriodicForm(secForm.form))?.receiptNo ?? null,
   };
 }

@@ -10,6 +10,7 @@ const OPERATING_PROFIT_ACCOUNT = '121500';
 const NET_INCOME_ACCOUNT = '122710';
 const ACTUAL_ROW = '분기실적(A)';
 const LAST_ESTIMATE_ROW = '발표직전(E)';
+const EARLIER_ESTIMATE_ROW_PATTERN = /^\d개월전\(E\)$/;
 const ANNOUNCED_COLUMNS = ['FY_2', 'FY_1', 'FY0'];
 
 /** Three months, one month and one week before `DT`. */
@@ -55,14 +56,18 @@ const surpriseSchema = z.object({
   }),
 });
 
+const announcedDateSchema = z.union([z.literal(['', null]), dateSchema]);
+
 function hasEstimate(estimate: FiscalYearEstimate): boolean {
   return estimate.operatingProfit !== null || estimate.netIncome !== null;
 }
 
 /** `flag=2` */
-export function parseEstimates(body: Uint8Array): FiscalYearEstimate[] {
-  return parseJson(periodsSchema, body)
-    .JsonData.filter((row) => row.YYMM.endsWith('(E)'))
+export function parseEstimates(body: Uint8Array): FiscalYearEstimate[] | null {
+  const rows = parseJson(periodsSchema, body).JsonData;
+  if (rows.length === 0) return null;
+  return rows
+    .filter((row) => row.YYMM.endsWith('(E)'))
     .map((row) => ({
       fiscalYearEnd: validateValue(monthEndSchema, row.YYMM),
       operatingProfit: row.OP,
@@ -114,10 +119,12 @@ function readField<TValue>(
 /** `flag=5`. Its own surprise percentages are ignored: some have the wrong sign for a loss. */
 export function parseAnnouncements(body: Uint8Array): EarningsAnnouncement[] {
   const { tableData: rows, tableHeaderData: headers } = parseJson(surpriseSchema, body).tableData;
-  if (rows.length === 0) return [];
   const actualRow = rows.find((row) => row.QTR === ACTUAL_ROW);
   const estimateRow = rows.find((row) => row.QTR === LAST_ESTIMATE_ROW);
   if (actualRow === undefined || estimateRow === undefined) {
+    // A company without quarterly estimates can lack a row, but an unknown label is a new format.
+    const otherRows = rows.filter((row) => row !== actualRow && row !== estimateRow);
+    if (otherRows.every((row) => EARLIER_ESTIMATE_ROW_PATTERN.test(row.QTR))) return [];
     throw new SourceError(
       'invalidResponse',
       `expected rows ${ACTUAL_ROW} and ${LAST_ESTIMATE_ROW}`,
@@ -128,7 +135,7 @@ export function parseAnnouncements(body: Uint8Array): EarningsAnnouncement[] {
     const estimate = readField(estimateRow, column, estimateSchema);
     if (actual === null || estimate === null) return [];
     const periodEnd = readField(headers[0], `CNS_${column}`, monthEndSchema);
-    const announcedDate = readField(actualRow, `${column}_S`, dateSchema);
-    return [{ periodEnd, announcedDate, actual, estimate }];
+    const announcedDate = readField(actualRow, `${column}_S`, announcedDateSchema);
+    return announcedDate ? [{ periodEnd, announcedDate, actual, estimate }] : [];
   });
 }

@@ -29,6 +29,10 @@ describe('fetchEstimates', () => {
     expect(await fetchEstimates({ YYMM: '2026.12(E)', OP: '', NP: '' })).toEqual([]);
   });
 
+  test('reads an empty table as an unknown code', async () => {
+    expect(await fetchEstimates()).toBeNull();
+  });
+
   test('does not read a changed period format as no coverage', async () => {
     await expect(fetchEstimates({ YYMM: '2026.12E', OP: '10.0', NP: '8.0' })).rejects.toThrow(
       'JsonData.0.YYMM',
@@ -110,6 +114,14 @@ describe('fetchAnnouncements', () => {
 
   test('leaves out a quarter that had no estimate', async () => {
     expect(await fetchAnnouncements({ FY0: '10.0' }, {})).toEqual([]);
+  });
+
+  test('leaves out a quarter without an announcement date', async () => {
+    expect(await fetchAnnouncements({ FY0: '10.0', FY0_S: '' }, { FY0: '9.0' })).toEqual([]);
+  });
+
+  test('gives nothing for a company that has no row for the last estimate', async () => {
+    expect(await fetchAnnouncements({ FY0: '10.0' }, { QTR: '3개월전(E)' })).toEqual([]);
   });
 
   test('fails when the estimate row has another label', async () => {
