@@ -5,6 +5,7 @@ const EMULATOR_TESTS = `${ROOTS}/**/*.emulator.test.ts`;
 
 export default defineConfig({
   test: {
+    maxWorkers: '100%',
     projects: [
       {
         test: {

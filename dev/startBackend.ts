@@ -1,10 +1,11 @@
 import { existsSync } from 'node:fs';
 import { mkdir } from 'node:fs/promises';
+import path from 'node:path';
 import { getKoreanDate } from '@yukgak/domain/dates';
 import { updateAccessWindows } from '@yukgak/functions/publish/updateAccessWindows';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
-import path from 'node:path';
+import pTimeout from 'p-timeout';
 import { createControlActions } from './control/createControlActions';
 import { startControlServer } from './control/startControlServer';
 import { TEST_LOGINS } from './control/testLogins';
@@ -49,7 +50,8 @@ export async function startBackend({
   try {
     const { app } = connectAdmin(ports);
     const firestore = getFirestore(app);
-    if (!isCached) await seedMarket(firestore, market, log);
+    if (!isCached)
+      await pTimeout(seedMarket(firestore, market, log), { milliseconds: Infinity, signal });
     if (!isCached && cacheDirectory) {
       log('Saving the market for the next start…');
       await clearSeedCache(cacheDirectory);

@@ -25,7 +25,7 @@ function parsePort(text: string): number {
 function createInterruptSignal(): AbortSignal {
   const controller = new AbortController();
   for (const signalName of ['SIGINT', 'SIGTERM', 'SIGHUP'])
-    process.on(signalName, () => controller.abort());
+    process.on(signalName, () => controller.abort(new Error('Interrupted.')));
   return controller.signal;
 }
 
@@ -49,7 +49,7 @@ async function runDevServers({ data, lan, port }: DevOptions): Promise<void> {
     console.log(
       `Scores of ${market.seedDate} are published. Browser preview: http://localhost:${port}`,
     );
-    await runExpo(['start', `--port=${port}`, lan ? '--lan' : '--localhost'], {
+    const expo = await runExpo(['start', `--port=${port}`, lan ? '--lan' : '--localhost'], {
       cwd: path.join(ROOT_DIRECTORY, 'dev'),
       // Headless mode turns off the Bonjour announcement and the DevTools download.
       env: { EXPO_UNSTABLE_HEADLESS: '1' },
@@ -57,6 +57,8 @@ async function runDevServers({ data, lan, port }: DevOptions): Promise<void> {
       cancelSignal: signal,
       reject: false,
     });
+    if (expo.failed && !signal.aborted)
+      throw new Error('The Expo dev server failed; its output is above.');
   } finally {
     await backend.stop();
   }
@@ -75,3 +77,5 @@ await runCommand(
     )
     .action(runDevServers),
 );
+// After an interrupted seed, the Admin SDK would keep retrying its writes for minutes.
+process.exit();

@@ -86,6 +86,7 @@ export async function startEmulators(options: EmulatorOptions): Promise<Emulator
   });
   if (!isReady) {
     await stop();
+    signal?.throwIfAborted();
     throw await createStartError((await cli).all);
   }
 
