@@ -2,6 +2,7 @@ import { addSchemaVersion } from '@yukgak/domain/documents/stored';
 import type { AlertPreference, InboxNotification } from '@yukgak/domain/documents/users';
 import type { Language } from '@yukgak/domain/markets';
 
+import type { Database } from '../services/database';
 import type { PushPermission } from '../services/push/pushService';
 import type { Services } from '../services/services';
 import { api, createQueryFn } from './api';
@@ -48,18 +49,26 @@ export const alertsApi = api
       }),
       /** Points every alert at this device's token and language. */
       registerDevice: build.mutation<null, { uid: string; language: Language }>({
-        queryFn: createQueryFn(async ({ uid, language }, services) => {
-          const token = await services.push.getToken();
-          await updateAlerts(uid, services, (alert) => ({
+        queryFn: createQueryFn(async ({ uid, language }, { database, push }) => {
+          const alerts = await database.queryDocuments<AlertPreference>(buildAlertsQuery(uid));
+          // Alerts that were enabled on another device have never prompted on this one.
+          const hasEnabledAlert = alerts.some(({ enabled }) => enabled);
+          if (hasEnabledAlert && (await push.getPermission()) === 'undetermined')
+            await push.requestPermission();
+
+          const token = await push.getToken();
+          await updateAlerts(database, alerts, (alert) => ({
             language,
             pushToken: token ?? alert.pushToken,
           }));
           return null;
         }),
+        invalidatesTags: ['PushPermission'],
       }),
       unregisterDevice: build.mutation<null, { uid: string; token: string }>({
-        queryFn: createQueryFn(async ({ uid, token }, services) => {
-          await updateAlerts(uid, services, ({ language, pushToken }) => ({
+        queryFn: createQueryFn(async ({ uid, token }, { database }) => {
+          const alerts = await database.queryDocuments<AlertPreference>(buildAlertsQuery(uid));
+          await updateAlerts(database, alerts, ({ language, pushToken }) => ({
             language,
             pushToken: pushToken === token ? null : pushToken,
           }));
@@ -79,16 +88,15 @@ type DeliveryFields = Pick<AlertPreference, 'language' | 'pushToken'>;
 
 /** Writes only the alerts whose fields change. */
 async function updateAlerts(
-  uid: string,
-  { database }: Services,
+  database: Database,
+  alerts: AlertPreference[],
   getFields: (alert: AlertPreference) => DeliveryFields,
 ): Promise<void> {
-  const alerts = await database.queryDocuments<AlertPreference>(buildAlertsQuery(uid));
   await Promise.all(
     alerts.map(async (alert) => {
       const fields = getFields(alert);
       if (fields.language === alert.language && fields.pushToken === alert.pushToken) return;
-      await database.updateDocument(`users/${uid}/alerts/${alert.code}`, fields);
+      await database.updateDocument(`users/${alert.userId}/alerts/${alert.code}`, fields);
     }),
   );
 }

@@ -4,7 +4,9 @@ import type { BaseQueryApi } from '@reduxjs/toolkit/query/react';
 import { DatabaseError } from '../services/database';
 import type { DatabaseErrorCode } from '../services/database';
 import type { Services } from '../services/services';
+import { connectivitySlice } from './connectivitySlice';
 import type { ConnectivityState } from './connectivitySlice';
+import type { AppThunk } from './store';
 
 export interface QueryError {
   code: DatabaseErrorCode | 'offline' | 'unknown';
@@ -22,6 +24,15 @@ export const api = createApi({
   endpoints: () => ({}),
 });
 
+/** Records the device's connectivity, and refreshes the visible data on reconnection. */
+export function changeConnectivity(isOnline: boolean): AppThunk {
+  return (dispatch, getState) => {
+    if (isOnline === getState().connectivity.isOnline) return;
+    dispatch(connectivitySlice.actions.setIsOnline(isOnline));
+    if (isOnline) dispatch(api.internalActions.onOnline());
+  };
+}
+
 /** Builds an endpoint's `queryFn`: it fails at once when offline and serializes what is thrown. */
 export function createQueryFn<TArgument, TResult>(
   sendRequest: (argument: TArgument, services: Services) => Promise<TResult>,
@@ -29,15 +40,20 @@ export function createQueryFn<TArgument, TResult>(
   argument: TArgument,
   queryApi: BaseQueryApi,
 ) => Promise<{ data: TResult } | { error: QueryError }> {
-  return async (argument, { extra, getState, endpoint }) => {
+  return async (argument, { dispatch, extra, getState, endpoint }) => {
+    const services = extra as Services;
     const { connectivity } = getState() as { connectivity: ConnectivityState };
     if (!connectivity.isOnline) {
-      return {
-        error: { code: 'offline', message: `${endpoint} was not sent: the device is offline` },
-      };
+      // Android reports a background app as offline, and sends no event when it lifts that block.
+      if (!(await services.connectivity.getIsOnline())) {
+        return {
+          error: { code: 'offline', message: `${endpoint} was not sent: the device is offline` },
+        };
+      }
+      dispatch(changeConnectivity(true));
     }
     try {
-      return { data: await sendRequest(argument, extra as Services) };
+      return { data: await sendRequest(argument, services) };
     } catch (error) {
       const code = error instanceof DatabaseError ? error.code : 'unknown';
       return { error: { code, message: String(error) } };

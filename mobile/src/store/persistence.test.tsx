@@ -118,6 +118,13 @@ describe('a refresh', () => {
     expect(database.requests).toHaveLength(2);
   });
 
+  test('follows a return from the background when the reconnection sent no event', async () => {
+    const { connectivity } = await renderApp({ storage: await launchAndQuit(), isOnline: false });
+    jest.spyOn(connectivity, 'getIsOnline').mockResolvedValue(true);
+    await changeAppState('background', 'active');
+    expect(screen.queryByText(/^Last updated|offline/)).toBeNull();
+  });
+
   test('of Home that finds a new day reloads a stock that was opened earlier', async () => {
     const { database, navigation } = await renderApp({
       documents: { ...buildDocuments('Fresh Inc'), 'stocks/000001': buildStockDocument() },

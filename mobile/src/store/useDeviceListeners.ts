@@ -2,8 +2,7 @@ import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
 import type { Connectivity } from '../services/connectivity';
-import { api } from './api';
-import { connectivitySlice } from './connectivitySlice';
+import { api, changeConnectivity } from './api';
 import type { PersistedStore } from './store';
 
 /** Tracks connectivity, and refreshes visible data on reconnection and on return to the foreground. */
@@ -12,11 +11,7 @@ export function useDeviceListeners(
   connectivity: Connectivity,
 ): void {
   useEffect(() => {
-    function setIsOnline(isOnline: boolean): void {
-      if (isOnline === store.getState().connectivity.isOnline) return;
-      store.dispatch(connectivitySlice.actions.setIsOnline(isOnline));
-      if (isOnline) store.dispatch(api.internalActions.onOnline());
-    }
+    const setIsOnline = (isOnline: boolean): void => store.dispatch(changeConnectivity(isOnline));
     void connectivity.getIsOnline().then(setIsOnline);
     return connectivity.onChange(setIsOnline);
   }, [connectivity, store]);

@@ -2,6 +2,8 @@ import type { IsoDate } from '@yukgak/domain/dates';
 import type { ScreenerRow } from '@yukgak/domain/documents/screener';
 import { useMemo } from 'react';
 
+import { mergeQueries } from './mergeQueries';
+import { replaceQueryData } from './queryState';
 import type { QueryState } from './queryState';
 import { useScreener } from './screeners';
 
@@ -37,11 +39,6 @@ export function useStocksByCode(
     [korean, us],
   );
 
-  return {
-    currentData: queries.every(({ currentData }) => currentData !== undefined) ? lookup : undefined,
-    error: queries.find(({ isError }) => isError)?.error,
-    isError: queries.some(({ isError }) => isError),
-    isFetching: queries.some(({ isFetching }) => isFetching),
-    refetch: () => Promise.all(queries.map(({ refetch }) => refetch())),
-  };
+  const isLoaded = queries.every(({ currentData }) => currentData !== undefined);
+  return replaceQueryData(mergeQueries(queries), isLoaded ? lookup : undefined);
 }

@@ -22,6 +22,8 @@ interface UserDataState {
   notifications?: InboxNotification[];
   /** At most one for each stock. */
   watchChanges: WatchChange[];
+  /** A read that began before a write would revert it. The write starts another read. */
+  isReadOutdated: { watchItems?: boolean; alerts?: boolean };
 }
 
 export const PERSISTED_USER_DATA_KEYS: (keyof UserDataState)[] = [
@@ -31,7 +33,7 @@ export const PERSISTED_USER_DATA_KEYS: (keyof UserDataState)[] = [
   'notifications',
 ];
 
-const initialState: UserDataState = { uid: null, watchChanges: [] };
+const initialState: UserDataState = { uid: null, watchChanges: [], isReadOutdated: {} };
 
 function omitCode<TItem extends { code: string }>(
   items: TItem[] | undefined,
@@ -60,27 +62,41 @@ export const userDataSlice = createSlice({
         const uid = user?.uid ?? null;
         return uid === state.uid ? state : { ...initialState, uid };
       })
+      .addMatcher(getWatchItems.matchPending, (state) => {
+        state.isReadOutdated.watchItems = false;
+      })
       .addMatcher(getWatchItems.matchFulfilled, (state, { payload, meta }) => {
-        if (meta.arg.originalArgs === state.uid) state.watchItems = payload;
+        if (meta.arg.originalArgs === state.uid && !state.isReadOutdated.watchItems)
+          state.watchItems = payload;
       })
       .addMatcher(addWatchItem.matchFulfilled, (state, { payload: item }) => {
-        if (item.userId === state.uid)
-          state.watchItems = [...omitCode(state.watchItems, item.code), item];
+        if (item.userId !== state.uid) return;
+        state.watchItems = [...omitCode(state.watchItems, item.code), item];
+        state.isReadOutdated.watchItems = true;
       })
       .addMatcher(removeWatchItem.matchFulfilled, (state, { meta }) => {
         const { uid, code } = meta.arg.originalArgs;
-        if (uid === state.uid) state.watchItems = omitCode(state.watchItems, code);
+        if (uid !== state.uid) return;
+        state.watchItems = omitCode(state.watchItems, code);
+        state.isReadOutdated.watchItems = true;
+      })
+      .addMatcher(getAlerts.matchPending, (state) => {
+        state.isReadOutdated.alerts = false;
       })
       .addMatcher(getAlerts.matchFulfilled, (state, { payload, meta }) => {
-        if (meta.arg.originalArgs === state.uid) state.alerts = payload;
+        if (meta.arg.originalArgs === state.uid && !state.isReadOutdated.alerts)
+          state.alerts = payload;
       })
       .addMatcher(saveAlert.matchFulfilled, (state, { payload: alert }) => {
-        if (alert.userId === state.uid)
-          state.alerts = [...omitCode(state.alerts, alert.code), alert];
+        if (alert.userId !== state.uid) return;
+        state.alerts = [...omitCode(state.alerts, alert.code), alert];
+        state.isReadOutdated.alerts = true;
       })
       .addMatcher(removeAlert.matchFulfilled, (state, { meta }) => {
         const { uid, code } = meta.arg.originalArgs;
-        if (uid === state.uid) state.alerts = omitCode(state.alerts, code);
+        if (uid !== state.uid) return;
+        state.alerts = omitCode(state.alerts, code);
+        state.isReadOutdated.alerts = true;
       })
       .addMatcher(getNotifications.matchFulfilled, (state, { payload, meta }) => {
         if (meta.arg.originalArgs === state.uid) state.notifications = payload;
