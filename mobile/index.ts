@@ -5,7 +5,7 @@ import { initializeApp } from 'firebase/app';
 import { initializeAuth } from 'firebase/auth';
 import { getFirestore } from 'firebase/firestore/lite';
 import { getFunctions } from 'firebase/functions';
-import { Platform } from 'react-native';
+import { Appearance, Platform } from 'react-native';
 
 import { createApp } from './src/app/createApp';
 import { getAppConfig } from './src/services/appConfig';
@@ -37,7 +37,8 @@ registerRootComponent(
     connectivity: networkConnectivity,
     database,
     DocumentViewer: WebViewDocumentViewer,
-    push: createNotifeePush(),
+    push: createNotifeePush(AsyncStorage),
+    setNativeColorScheme: Appearance.setColorScheme,
     storage: AsyncStorage,
   }),
 );

@@ -11,7 +11,7 @@ import { initializeApp } from 'firebase/app';
 import { browserLocalPersistence, connectAuthEmulator, initializeAuth } from 'firebase/auth';
 import { connectFirestoreEmulator, getFirestore } from 'firebase/firestore/lite';
 import { connectFunctionsEmulator, getFunctions } from 'firebase/functions';
-import { Platform } from 'react-native';
+import { Appearance, Platform } from 'react-native';
 
 import { DEV_PROJECT_ID } from '../ports';
 import { devClock } from './devClock';
@@ -66,6 +66,8 @@ export function createDevServices(): Services {
     database,
     DocumentViewer: isBrowserPreview ? PreviewDocumentViewer : WebViewDocumentViewer,
     push: fakePush,
+    // React Native for Web has no `setColorScheme`.
+    setNativeColorScheme: isBrowserPreview ? () => undefined : Appearance.setColorScheme,
     storage: AsyncStorage,
   };
 }

@@ -27,6 +27,8 @@ export interface Services {
   database: Database;
   DocumentViewer: DocumentViewer;
   push: PushService;
+  /** Sets the scheme of what the system draws: scroll bars, the share sheet and the web view. */
+  setNativeColorScheme: (scheme: 'light' | 'dark' | 'unspecified') => void;
   storage: KeyValueStorage;
 }
 

@@ -55,6 +55,7 @@ export function createTestServices({
     database: createFakeDatabase(documents, { clock, connectivity }),
     DocumentViewer: FakeDocumentViewer,
     push: createFakePush(),
+    setNativeColorScheme: jest.fn(),
     storage,
   };
 }

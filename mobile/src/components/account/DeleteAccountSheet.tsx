@@ -6,18 +6,19 @@ import { StyleSheet, View } from 'react-native';
 
 import { AuthError } from '../../services/auth/authService';
 import type { EmailCredentials, SignInCredentials, User } from '../../services/auth/authService';
+import { applySignInTimeout } from '../../services/auth/signInTimeout';
 import { useServices } from '../../services/services';
 import { useIsOnline } from '../../store/connectivitySlice';
 import { useEntitlement } from '../../store/sessionHooks';
 import { spacing } from '../../theme/tokens';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
+import { ErrorText } from '../../ui/ErrorText';
 import { Sheet } from '../../ui/Sheet';
 import { showToast } from '../../ui/toast';
 import { PasswordField } from './CredentialFields';
-import { FormError } from './FormError';
 import { OfflineNotice } from './OfflineNotice';
-import { applySignInTimeout, useAuthRequest } from './useAuthRequest';
+import { useAuthRequest } from './useAuthRequest';
 
 /** The password or the Google prompt is both the confirmation and the recent sign-in that the server requires. */
 export function DeleteAccountSheet({
@@ -70,7 +71,7 @@ export function DeleteAccountSheet({
           <PasswordField control={control} label={t('deletion.passwordLabel')} isNew={false} />
         )}
         {errorCode && (
-          <FormError
+          <ErrorText
             message={t(
               errorCode === 'invalidCredentials' ? 'deletion.wrongPassword' : `errors.${errorCode}`,
             )}

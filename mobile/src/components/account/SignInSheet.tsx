@@ -7,18 +7,19 @@ import { StyleSheet, View } from 'react-native';
 
 import { useLanguage } from '../../i18n/i18n';
 import type { EmailCredentials } from '../../services/auth/authService';
+import { applySignInTimeout } from '../../services/auth/signInTimeout';
 import { useServices } from '../../services/services';
 import { useIsOnline } from '../../store/connectivitySlice';
 import { spacing } from '../../theme/tokens';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
+import { ErrorText } from '../../ui/ErrorText';
 import { Sheet } from '../../ui/Sheet';
 import { EmailField, PasswordField } from './CredentialFields';
-import { FormError } from './FormError';
 import { LegalLinks } from './LegalLinks';
 import { OfflineNotice } from './OfflineNotice';
 import type { SignInReason } from './requireUser';
-import { applySignInTimeout, useAuthRequest } from './useAuthRequest';
+import { useAuthRequest } from './useAuthRequest';
 
 type Mode = 'signIn' | 'createAccount' | 'resetPassword';
 
@@ -103,7 +104,7 @@ export function SignInSheet({ reason, onClose }: SignInSheetProps): ReactElement
             onSubmit={submitForm}
           />
         )}
-        {errorCode && <FormError message={t(`errors.${errorCode}`)} />}
+        {errorCode && <ErrorText message={t(`errors.${errorCode}`)} />}
         <Button
           label={
             emailRequest.errorCode === 'timeout' ? t('common:retry') : t(`modes.${mode}.submit`)

@@ -1,10 +1,7 @@
-import pTimeout from 'p-timeout';
 import { useRef, useState } from 'react';
 
-import { AuthError, getAuthErrorCode } from '../../services/auth/authService';
+import { getAuthErrorCode } from '../../services/auth/authService';
 import type { AuthErrorCode } from '../../services/auth/authService';
-
-const SIGN_IN_TIMEOUT_MS = 15_000;
 
 type DisplayedAuthErrorCode = Exclude<AuthErrorCode, 'cancelled'>;
 
@@ -14,10 +11,6 @@ interface AuthRequest {
   clearError: () => void;
   /** Ignored while an earlier request is pending. Never rejects. */
   sendRequest: (request: () => Promise<void>) => Promise<void>;
-}
-
-export function applySignInTimeout(request: Promise<void>): Promise<void> {
-  return pTimeout(request, { milliseconds: SIGN_IN_TIMEOUT_MS, message: new AuthError('timeout') });
 }
 
 /** The spinner and the error of a form that calls the auth service. */

@@ -34,6 +34,14 @@ describe('createGoogleSignIn', () => {
     });
   });
 
+  test('times out when the code exchange has no response for 15 seconds', async () => {
+    answerPrompt({ type: 'success', params: { code: 'code' } });
+    jest.mocked(exchangeCodeAsync).mockReturnValue(new Promise(jest.fn()));
+    const result = createGoogleSignIn('client')?.().catch((error: unknown) => error);
+    await jest.advanceTimersByTimeAsync(15_000);
+    expect(await result).toMatchObject({ code: 'timeout' });
+  });
+
   test.each([
     [{ type: 'dismiss' }, 'cancelled'],
     [{ type: 'error', params: { error: 'access_denied' } }, 'cancelled'],

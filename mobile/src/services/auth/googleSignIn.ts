@@ -4,6 +4,7 @@ import { discovery } from 'expo-auth-session/providers/google';
 
 import { AuthError } from './authService';
 import type { AuthService } from './authService';
+import { applySignInTimeout } from './signInTimeout';
 
 /** Runs Google's authorization code flow with PKCE. `clientId` is this platform's OAuth client. */
 export function createGoogleSignIn(
@@ -24,13 +25,15 @@ export function createGoogleSignIn(
     }
     if (result.type !== 'success') throw new AuthError('cancelled');
 
-    const { idToken } = await exchangeCodeAsync(
-      {
-        ...client,
-        code: result.params.code ?? '',
-        extraParams: { code_verifier: request.codeVerifier ?? '' },
-      },
-      discovery,
+    const { idToken } = await applySignInTimeout(
+      exchangeCodeAsync(
+        {
+          ...client,
+          code: result.params.code ?? '',
+          extraParams: { code_verifier: request.codeVerifier ?? '' },
+        },
+        discovery,
+      ),
     );
     if (!idToken) throw new AuthError('unknown');
     return idToken;

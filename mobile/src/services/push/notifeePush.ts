@@ -4,7 +4,10 @@ import type { PushMessage } from '@yukgak/domain/documents/users';
 import { Linking, Platform } from 'react-native';
 
 import { createEmitter } from '../createEmitter';
+import type { KeyValueStorage } from '../services';
 import type { PushPermission, PushService } from './pushService';
+
+const PERMISSION_REQUESTED_KEY = 'pushPermissionRequested';
 
 function toPermission({ authorizationStatus }: NotificationSettings): PushPermission {
   if (authorizationStatus === AuthorizationStatus.NOT_DETERMINED) return 'undetermined';
@@ -12,15 +15,18 @@ function toPermission({ authorizationStatus }: NotificationSettings): PushPermis
 }
 
 /** Displays local notifications. A push vendor would supply the token and emit to `messages`. */
-export function createNotifeePush(): PushService {
+export function createNotifeePush(storage: KeyValueStorage): PushService {
   const messages = createEmitter<PushMessage>();
   let pressListener: ((link: string) => void) | null = null;
   // The tap that launches the app is reported before the navigator exists.
   let undeliveredLink: string | null = null;
+  // Android reports that tap twice: as an event and as the initial notification.
+  let lastPressedId: string | undefined;
 
   function reportPress(notification: Notification | undefined): void {
     const link = notification?.data?.link;
-    if (typeof link !== 'string') return;
+    if (typeof link !== 'string' || notification?.id === lastPressedId) return;
+    lastPressedId = notification?.id;
     if (pressListener) pressListener(link);
     else undeliveredLink = link;
   }
@@ -37,8 +43,16 @@ export function createNotifeePush(): PushService {
   }
 
   return {
-    getPermission: async () => toPermission(await notifee.getNotificationSettings()),
-    requestPermission: async () => toPermission(await notifee.requestPermission()),
+    async getPermission() {
+      const permission = toPermission(await notifee.getNotificationSettings());
+      if (permission !== 'denied' || Platform.OS !== 'android') return permission;
+      // Android also reports DENIED before the first prompt.
+      return (await storage.getItem(PERMISSION_REQUESTED_KEY)) ? 'denied' : 'undetermined';
+    },
+    async requestPermission() {
+      await storage.setItem(PERMISSION_REQUESTED_KEY, 'true');
+      return toPermission(await notifee.requestPermission());
+    },
     openSystemSettings: () => Linking.openSettings(),
     getToken: async () => null,
     onMessage: messages.subscribe,
