@@ -1,7 +1,6 @@
 import { registerRootComponent } from 'expo';
 
 import { createDevApp } from './app/createDevApp';
-import './app/scoreRangePreview.css';
-import './app/switchPreview.css';
+import './app/preview.css';
 
 registerRootComponent(createDevApp());

@@ -6,7 +6,7 @@ import { useSyncExternalStore } from 'react';
 import type { DevSession } from '../control/protocol';
 import { callControlServer } from './serverAddress';
 
-export type PurchaseResult = 'success' | 'cancelled' | 'failed';
+type PurchaseResult = 'success' | 'cancelled' | 'failed';
 
 /** The state of the stand-ins. It is saved, as the state of a real device would be. */
 export interface DevSettings {

@@ -1,4 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { Fragment } from 'react';
 import type { ReactElement } from 'react';
 
 import { AlertSettingsScreen } from '../screens/alertSettings/AlertSettingsScreen';
@@ -35,7 +36,12 @@ export function StackNavigator(): ReactElement {
   return (
     <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
-      <Stack.Screen name="StockDetail" component={StockDetailScreen} />
+      {/* A link replaces the params of an open stock; the key resets its scroll offset and state. */}
+      <Stack.Screen
+        name="StockDetail"
+        component={StockDetailScreen}
+        layout={({ route, children }) => <Fragment key={route.params.code}>{children}</Fragment>}
+      />
       <Stack.Screen name="Compare" component={CompareScreen} />
       <Stack.Screen name="Filings" component={FilingsScreen} />
       <Stack.Screen name="Document" component={DocumentScreen} />

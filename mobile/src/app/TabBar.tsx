@@ -6,7 +6,7 @@ import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { createUseStyles } from '../theme/theme';
 import { radii, spacing } from '../theme/tokens';
@@ -24,11 +24,17 @@ const TAB_ICONS: Record<keyof TabRoutes, LucideIcon> = {
 
 const MAXIMUM_LABEL_SCALE = 1.3;
 
+// iOS has no trait for `tab`; VoiceOver reads the buttons of a `tabbar` as tabs.
+const ROLES =
+  Platform.OS === 'ios'
+    ? ({ bar: 'tabbar', tab: 'button' } as const)
+    : ({ bar: 'tablist', tab: 'tab' } as const);
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation('common');
   const styles = useStyles();
   return (
-    <View accessibilityRole="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <View accessibilityRole={ROLES.bar} style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {state.routes.map((route, index) => {
         const name = route.name as keyof TabRoutes;
         const isSelected = index === state.index;
@@ -43,7 +49,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
         return (
           <Touchable
             key={route.key}
-            accessibilityRole="tab"
+            accessibilityRole={ROLES.tab}
             accessibilityLabel={t(`tabs.${name}`)}
             accessibilityState={{ selected: isSelected }}
             onPress={selectTab}

@@ -1,7 +1,7 @@
 import { getStateFromPath } from '@react-navigation/native';
 import type { LinkingOptions } from '@react-navigation/native';
 import { LINK_PREFIX } from '@yukgak/domain/deepLinks';
-import { clearInitialURL, getLinkingURL } from 'expo-linking';
+import { addEventListener, clearInitialURL, getLinkingURL } from 'expo-linking';
 
 import type { StackRoutes } from './routes';
 
@@ -16,6 +16,14 @@ export const linking: LinkingOptions<StackRoutes> = {
     const url = getLinkingURL();
     clearInitialURL();
     return url;
+  },
+  // Expo also stores a later link as the initial one, which a remount of the root would open again.
+  subscribe(listener) {
+    const subscription = addEventListener('url', ({ url }) => {
+      clearInitialURL();
+      listener(url);
+    });
+    return () => subscription.remove();
   },
   config: {
     // Puts the tabs under a linked screen, so that Back has somewhere to go.

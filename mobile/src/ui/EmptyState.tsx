@@ -24,11 +24,11 @@ export function EmptyState({ icon, title, message, action }: EmptyStateProps): R
       <View style={styles.iconCircle}>
         <Icon icon={icon} size={22} />
       </View>
-      <Text size={15} weight="semibold" align="center">
+      <Text size={15} weight="semibold" align="center" style={styles.text}>
         {title}
       </Text>
       {message !== undefined && (
-        <Text size={13} color="muted" align="center">
+        <Text size={13} color="muted" align="center" style={styles.text}>
           {message}
         </Text>
       )}
@@ -45,5 +45,6 @@ const useStyles = createUseStyles(({ colors }) => ({
     borderRadius: radii.pill,
     backgroundColor: colors.surface2,
   },
+  text: { alignSelf: 'stretch' },
   action: { minWidth: 112, marginTop: spacing.sm },
 }));

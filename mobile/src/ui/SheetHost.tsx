@@ -31,23 +31,28 @@ export function SheetHost({ children }: { children: ReactNode }): ReactElement {
     [],
   );
 
+  // Screen readers get only the top layer. No layer is collapsable, because toggling aria-hidden
+  // would then re-parent its native views.
+  const topSheet = sheets.filter(({ isOpen }) => isOpen).at(-1);
   return (
     <SheetRegistryContext value={registry}>
-      {/* Not collapsable: toggling aria-hidden would otherwise re-parent the native screens. */}
-      <View
-        collapsable={false}
-        aria-hidden={sheets.some(({ isOpen }) => isOpen)}
-        style={styles.app}
-      >
+      <View collapsable={false} aria-hidden={topSheet !== undefined} style={styles.app}>
         {children}
       </View>
       {sheets.map(({ id, content, isOpen }) => (
-        <SheetModal
+        <View
           key={id}
-          {...content}
-          isOpen={isOpen}
-          onClosed={() => setSheets((entries) => entries.filter((entry) => entry.id !== id))}
-        />
+          collapsable={false}
+          aria-hidden={isOpen && id !== topSheet?.id}
+          onAccessibilityEscape={content.onClose}
+          style={StyleSheet.absoluteFill}
+        >
+          <SheetModal
+            {...content}
+            isOpen={isOpen}
+            onClosed={() => setSheets((entries) => entries.filter((entry) => entry.id !== id))}
+          />
+        </View>
       ))}
     </SheetRegistryContext>
   );

@@ -1,8 +1,10 @@
+import { NavigationContainerRefContext } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useRef } from 'react';
-import type { ReactElement } from 'react';
+import { useCallback, useContext, useEffect, useRef } from 'react';
+import type { ReactElement, RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
+import type { ScrollView } from 'react-native';
 import { Modalize } from 'react-native-modalize';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -13,6 +15,7 @@ import { IconButton } from './IconButton';
 import { IsInsideSheetContext } from './sheetContext';
 import type { SheetContent } from './sheetContext';
 import { Text } from './Text';
+import { useScrollToFocusedInput } from './useScrollToFocusedInput';
 
 interface SheetModalProps extends SheetContent {
   isOpen: boolean;
@@ -33,29 +36,42 @@ export function SheetModal({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
+  const navigation = useContext(NavigationContainerRefContext);
+  const { scrollViewRef, contentRef } = useScrollToFocusedInput();
   const modalize = useRef<Modalize>(null);
   const isClosing = useRef(false);
 
+  // Modalize keeps the back handler of the render that opened it; the ref reaches the current one.
+  const closeSheet = useCallback((): boolean => {
+    if (!isClosing.current) modalize.current?.close();
+    return true;
+  }, []);
+
   useEffect(() => {
+    // Modalize avoids only a keyboard that opens after the sheet does.
+    Keyboard.dismiss();
     if (isOpen) modalize.current?.open();
-    else if (!isClosing.current) modalize.current?.close();
-  }, [isOpen]);
+    else closeSheet();
+  }, [closeSheet, isOpen]);
+
+  // A link, a notification or a toast can open a screen, which the sheet would otherwise cover.
+  useEffect(() => {
+    const routeKey = navigation?.getCurrentRoute()?.key;
+    return navigation?.addListener('state', () => {
+      if (navigation.getCurrentRoute()?.key !== routeKey) closeSheet();
+    });
+  }, [closeSheet, navigation]);
 
   function handleClose(): void {
     isClosing.current = true;
     if (isOpen) onClose();
   }
 
-  // Modalize keeps the back handler of the render that opened it; the ref reaches the current one.
-  function closeSheet(): boolean {
-    modalize.current?.close();
-    return true;
-  }
-
   return (
     <IsInsideSheetContext value>
       <Modalize
         ref={modalize}
+        contentRef={scrollViewRef as RefObject<ScrollView>}
         adjustToContentHeight
         avoidKeyboardLikeIOS
         disableScrollIfPossible={false}
@@ -85,7 +101,7 @@ export function SheetModal({
           </View>
         }
       >
-        <View style={styles.body}>
+        <View ref={contentRef} collapsable={false} style={styles.body}>
           {description !== undefined && (
             <Text color="secondary" style={styles.description}>
               {description}

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Switch, View } from 'react-native';
+import { Platform, StyleSheet, Switch, View } from 'react-native';
 
 import { useTheme } from '../theme/theme';
 import { RowContent } from './RowContent';
@@ -11,6 +11,9 @@ interface SwitchRowProps extends RowContentProps {
   onChange: (value: boolean) => void;
   isDisabled?: boolean;
 }
+
+// Android would otherwise use the teal accent of its default theme.
+const THUMB_COLOR = Platform.select({ android: 'white' });
 
 /** The whole row is the control, because the platform switch is under 44 points tall. */
 export function SwitchRow({
@@ -31,7 +34,11 @@ export function SwitchRow({
     >
       <RowContent {...labels}>
         <View aria-hidden style={styles.indicator}>
-          <Switch value={value} trackColor={{ false: colors.borderStrong, true: colors.accent }} />
+          <Switch
+            value={value}
+            thumbColor={THUMB_COLOR}
+            trackColor={{ false: colors.borderStrong, true: colors.accent }}
+          />
         </View>
       </RowContent>
     </Touchable>

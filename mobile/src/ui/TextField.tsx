@@ -1,12 +1,13 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { useState } from 'react';
 import type { ReactElement, ReactNode, Ref } from 'react';
-import { TextInput, View } from 'react-native';
+import { Platform, TextInput, View } from 'react-native';
 import type { TextInputProps } from 'react-native';
 
 import { createUseStyles, useTheme } from '../theme/theme';
 import { MIN_TOUCH_SIZE, radii, spacing } from '../theme/tokens';
 import { getFontFamily, getFontMetrics } from '../theme/typography';
+import { ErrorText } from './ErrorText';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
@@ -48,7 +49,10 @@ export function TextField({
           accessibilityLabel={label}
           keyboardAppearance={scheme}
           placeholderTextColor={colors.muted}
-          selectionColor={colors.accent}
+          cursorColor={colors.accent}
+          selectionHandleColor={colors.accent}
+          // iOS makes the highlight translucent; Android draws the colour as it is, behind the text.
+          selectionColor={Platform.OS === 'android' ? colors.borderStrong : colors.accent}
           {...inputProps}
           onFocus={(event) => {
             setIsFocused(true);
@@ -62,11 +66,7 @@ export function TextField({
         />
         {trailing}
       </View>
-      {error !== undefined && (
-        <Text accessibilityRole="alert" accessibilityLiveRegion="polite" size={12} color="danger">
-          {error}
-        </Text>
-      )}
+      {error !== undefined && <ErrorText message={error} />}
     </View>
   );
 }
@@ -90,8 +90,6 @@ const useStyles = createUseStyles(({ colors, textScale }) => ({
     minWidth: MIN_TOUCH_SIZE,
     minHeight: MIN_TOUCH_SIZE,
     paddingRight: spacing.md,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
     color: colors.text,
     fontFamily: getFontFamily('regular', false),
     fontSize: getFontMetrics(15, textScale).fontSize,

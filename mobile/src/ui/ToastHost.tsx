@@ -12,7 +12,6 @@ import type { ToastContent } from './toast';
 import { Touchable } from './Touchable';
 
 const TAB_BAR_CLEARANCE = 72;
-const ABOVE_MODALIZE_Z_INDEX = 9999;
 
 const TOAST_CONFIG: ToastConfig = {
   // The library keeps a hidden toast mounted off screen, where a screen reader would still find it.
@@ -75,7 +74,6 @@ const useStyles = createUseStyles(({ colors }) => ({
     ...StyleSheet.absoluteFill,
     overflow: 'hidden',
     pointerEvents: 'box-none',
-    zIndex: ABOVE_MODALIZE_Z_INDEX,
   },
   toast: {
     minHeight: MIN_TOUCH_SIZE,

@@ -7,3 +7,18 @@
   touch-action: pan-y;
   user-select: none;
 }
+
+/* React Native for Web draws the thumb of an active switch in teal; on a phone it stays white. */
+div:has(> input[role='switch']) > div:nth-child(2) {
+  background-color: #fff !important;
+}
+
+/* iOS breaks Korean between words. */
+* {
+  word-break: keep-all;
+}
+
+/* A field shows its focus with its own border. */
+input:focus {
+  outline: none;
+}
