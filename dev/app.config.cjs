@@ -7,6 +7,9 @@ module.exports = {
   ...expo,
   name: `${expo.name} Dev`,
   slug: `${expo.slug}-dev`,
+  // The Korean name and Google's redirect scheme belong to the production app.
+  locales: {},
+  scheme: 'yukgak',
   platforms: [...expo.platforms, 'web'],
   ios: { ...expo.ios, bundleIdentifier: APPLICATION_ID },
   android: { ...expo.android, package: APPLICATION_ID },
