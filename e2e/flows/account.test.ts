@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { getButton } from '../support/controls';
+import { getButton, runDevAction } from '../support/controls';
 import { expect, FAILED_REQUEST_ERROR, test } from '../support/fixtures';
 import { signIn, submitSignIn } from '../support/signIn';
 import { seedWatchItems } from '../support/userData';
@@ -104,4 +104,27 @@ test('a 500-item watchlist paints from one query and the screener', async ({
   await expect(page.getByText('500', { exact: true })).toBeVisible();
   expect([countRequests('"watch"'), countRequests('/screeners/')]).toEqual([1, 1]);
   expect(countRequests('/stocks/')).toBeLessThan(30);
+});
+
+test('the watchlist draws its rows again after it was emptied behind another screen', async ({
+  page,
+  backend,
+  text,
+}) => {
+  const user = await backend.createUser();
+  const cards = (await backend.readHome()).cards.slice(0, 5);
+  await seedWatchItems(
+    backend,
+    user.uid,
+    cards.map(({ code }) => ({ code, scoreAtAdd: 70 })),
+  );
+  await signIn(page, text, user);
+  await page.getByTestId('watch-row').first().click();
+  await runDevAction(page, 'Age watchlist 15 days');
+  await getButton(page, text.common.back).click();
+  await getButton(page, text.common.settings).click();
+  await getButton(page, text.common.back).click();
+
+  await runDevAction(page, 'Grant PRO');
+  await expect(page.getByTestId('watch-row')).toHaveCount(cards.length);
 });

@@ -69,6 +69,9 @@ test('a guest signs in as a free user', async ({
   await page.goto('/watchlist');
   await expect(page.getByText(watchlist.guest.title)).toBeVisible();
   await captureScene('watchlist-guest');
+  await getButton(page, text.alerts.inbox.title).click();
+  await captureScene('inbox-guest');
+  await getButton(page, common.back).click();
 
   await getButton(page, account.signIn).click();
   await captureScene('sign-in');
@@ -98,6 +101,10 @@ test('a guest signs in as a free user', async ({
   await getButton(page, text.alerts.inbox.title).click();
   await expect(page.getByText(text.alerts.inbox.empty.title)).toBeVisible();
   await captureScene('inbox-empty');
+
+  await page.goto(`/report/${(await backend.readHome()).date}`);
+  await expect(page.getByText(paywall.gateTitle)).toBeVisible();
+  await captureScene('report-locked');
 });
 
 test('a subscriber', async ({ page, backend, text, captureScene }) => {

@@ -1,4 +1,5 @@
 import { getButtonByPrefix } from '../../support/buttonPrefix';
+import { getButton } from '../../support/controls';
 import { expect, FAILED_REQUEST_ERROR } from '../../support/fixtures';
 import { test } from '../../support/sceneFixtures';
 import { dragScoreThumb, getStockRows } from '../../support/scoreRange';
@@ -14,8 +15,6 @@ test('Discover', async ({ page, text: { common, discover }, captureScene }) => {
     page,
     discover.revenueGrowthAbove.option.replace('{{percent}}', '10%'),
   ).click();
-  await dragScoreThumb(page, 'maximum', 70);
-  await captureScene('discover-range-limit');
 
   await getButtonByPrefix(page, discover.screens.title).click();
   await page.getByLabel(discover.screens.nameLabel).fill(discover.revenueGrowthAbove.title);
@@ -37,14 +36,19 @@ test('Discover', async ({ page, text: { common, discover }, captureScene }) => {
   await dragScoreThumb(page, 'maximum', 20);
   await page.getByText(discover.empty.title).scrollIntoViewIfNeeded();
   await captureScene('discover-empty');
+
+  await getButton(page, discover.empty.widen).click();
+  await dragScoreThumb(page, 'minimum', 90);
+  await captureScene('discover-range-limit');
 });
 
 test('Search', async ({ page, backend, text: { common, search }, captureScene }) => {
   const { cards } = await backend.readHome();
   await page.goto('/discover');
-  await page.getByRole('button', { name: common.search, exact: true }).click();
+  await getButton(page, common.search).click();
   const field = page.getByLabel(search.prompt);
   await field.fill(cards[0]?.nameKo.slice(0, 2) ?? '');
+  await expect(getStockRows(page).first()).toBeVisible();
   await captureScene('search-results');
 
   await getStockRows(page).first().click();
@@ -56,7 +60,7 @@ test('Search', async ({ page, backend, text: { common, search }, captureScene })
   await captureScene('search-empty');
 });
 
-test('Discover without data', async ({
+test('Discover and Search without data', async ({
   page,
   network,
   expectedConsoleErrors,
@@ -68,8 +72,13 @@ test('Discover without data', async ({
   await page.goto('/discover');
   await getButtonByPrefix(page, common.retry).scrollIntoViewIfNeeded();
   await captureScene('discover-error');
+  await getButton(page, common.search).click();
+  await expect(getButton(page, common.retry)).toBeVisible();
+  await captureScene('search-error');
 
   await network.setState('stalled');
   await getButtonByPrefix(page, common.retry).click();
+  await captureScene('search-loading');
+  await getButton(page, common.back).click();
   await captureScene('discover-loading');
 });

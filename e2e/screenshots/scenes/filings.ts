@@ -1,3 +1,4 @@
+import { getButton } from '../../support/controls';
 import { expect, FAILED_REQUEST_ERROR } from '../../support/fixtures';
 import { test } from '../../support/sceneFixtures';
 
@@ -17,7 +18,7 @@ test('filings and a document', async ({
   await firstRow.click();
   await expect(page.getByTestId('document-viewer')).toBeVisible();
   await captureScene('document');
-  await page.getByRole('button', { name: text.common.back, exact: true }).click();
+  await getButton(page, text.common.back).click();
 
   await page.getByRole('radio', { name: scopes.watchlist }).click();
   await expect(page.getByText(watchlist.guestTitle)).toBeVisible();

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { SCHEMA_VERSION } from '@yukgak/domain/documents/stored';
-import { FAILED_REQUEST_ERROR } from '../../support/fixtures';
+import { expect, FAILED_REQUEST_ERROR } from '../../support/fixtures';
 import { test } from '../../support/sceneFixtures';
 import { signIn } from '../../support/signIn';
 
@@ -14,6 +14,7 @@ test('Home and movers as a guest', async ({ page, text, captureScene }) => {
   await captureScene('home');
 
   await page.getByRole('button', { name: text.common.seeAll }).click();
+  await expect(page.getByTestId('stock-row').first()).toContainText(/ · /);
   await captureScene('movers');
 
   await page.getByRole('button', { name: text.common.back }).click();

@@ -1,4 +1,6 @@
+import type { Locator } from '@playwright/test';
 import { getButtonByPrefix } from '../../support/buttonPrefix';
+import { getButton } from '../../support/controls';
 import { expect, FAILED_REQUEST_ERROR } from '../../support/fixtures';
 import { test } from '../../support/sceneFixtures';
 
@@ -10,7 +12,7 @@ test('Market and Revisions', async ({
   captureScene,
 }) => {
   const { common, market, revisions } = text;
-  const backButton = page.getByRole('button', { name: common.back, exact: true });
+  const backButton = getButton(page, common.back);
   const sectionTitles = {
     'market-index': market.index.title,
     'industry-map': market.industries.title,
@@ -27,6 +29,7 @@ test('Market and Revisions', async ({
     await expect(page.getByRole('progressbar')).toHaveCount(0);
     await captureScene(`${sceneName}-summary`);
     await page.getByRole('button', { name: market.openFull }).click();
+    await expect(page.getByRole('progressbar')).toHaveCount(0);
     await captureScene(sceneName);
     await backButton.click();
   }
@@ -40,6 +43,47 @@ test('Market and Revisions', async ({
   await page.goto('/market');
   await expect(page.getByRole('button', { name: common.retry })).toBeVisible();
   await captureScene('market-offline');
+  await getButtonByPrefix(page, market.flow.title).click();
+  await getButton(page, market.openFull).click();
+  await captureScene('investor-flow-offline');
+});
+
+test('screens under Market while loading, failed and offline', async ({
+  page,
+  network,
+  expectedConsoleErrors,
+  text: { common, market, revisions, stock },
+  captureScene,
+}) => {
+  expectedConsoleErrors.push(FAILED_REQUEST_ERROR);
+  const retryButton = getButton(page, common.retry);
+  await page.goto('/');
+  const gauges = getButtonByPrefix(page, stock.marketIndexes.overheat);
+  await expect(gauges).toBeVisible();
+
+  async function captureFallbacks(sceneName: string, opener: Locator): Promise<void> {
+    await network.setState('failing');
+    await opener.click();
+    await expect(retryButton).toBeVisible();
+    await captureScene(`${sceneName}-error`);
+    await network.setState('stalled');
+    await retryButton.click();
+    await captureScene(`${sceneName}-loading`);
+    await getButton(page, common.back).click();
+  }
+
+  await captureFallbacks('market-index', gauges);
+  await page.getByRole('tab', { name: common.tabs.Market }).click();
+  await captureFallbacks('revisions', getButtonByPrefix(page, revisions.title));
+
+  await network.setState('available');
+  await page.context().setOffline(true);
+  await getButton(page, market.industrySearch.title).click();
+  await getButton(page, market.openFull).click();
+  await expect(getButton(page, market.openFull)).toBeHidden();
+  await captureScene('industry-search-offline');
+  await getButton(page, common.back).click();
+  await captureScene('market-offline-uncached');
 });
 
 test('Market without data', async ({
@@ -52,7 +96,7 @@ test('Market without data', async ({
   expectedConsoleErrors.push(FAILED_REQUEST_ERROR);
   await network.setState('failing');
   await page.goto('/market');
-  const retryButton = page.getByRole('button', { name: common.retry, exact: true });
+  const retryButton = getButton(page, common.retry);
   await expect(retryButton).toBeVisible();
   await captureScene('market-error');
 

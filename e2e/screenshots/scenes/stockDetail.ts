@@ -2,6 +2,7 @@ import type { Locator } from '@playwright/test';
 import type { UnscoredReason } from '@yukgak/domain/documents/stocks';
 import type { Region } from '@yukgak/domain/markets';
 import type { Backend } from '../../support/backend';
+import { getButton } from '../../support/controls';
 import { expect, FAILED_REQUEST_ERROR } from '../../support/fixtures';
 import { test } from '../../support/sceneFixtures';
 import { signIn } from '../../support/signIn';
@@ -71,6 +72,10 @@ test('a US stock', async ({ page, backend, text, captureScene }) => {
   await page.goto(`/stock/${await findMovedCode(backend, 'US')}`);
   await expect(page.getByText(text.stockDetail.breakdown.usNote)).toBeVisible();
   await captureScene('stock-detail-us');
+
+  await getButton(page, text.stockDetail.compare).click();
+  await expect(page.getByText(text.compare.hint)).toBeVisible();
+  await captureScene('compare-single');
 });
 
 for (const reason of ['preferredShare', 'halted'] satisfies UnscoredReason[]) {
@@ -80,6 +85,7 @@ for (const reason of ['preferredShare', 'halted'] satisfies UnscoredReason[]) {
     );
     await page.goto(`/stock/${row?.code}`);
     await expect(page.getByText(text.stockDetail.unscored[reason])).toBeVisible();
+    await expect(page.getByText(text.common.disclaimerFull)).toBeAttached();
     await captureScene(`stock-detail-${reason === 'halted' ? 'halted' : 'preferred'}`);
   });
 }

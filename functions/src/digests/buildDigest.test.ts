@@ -83,7 +83,7 @@ describe("a watched stock's week", () => {
 
   it('says why a stock has no score', () => {
     expect(digest.reportMd).toContain(
-      '### [Company HALTED](yukgak://stock/HALTED)\n\nNot scored: trading is halted',
+      '### [Company HALTED](yukgak://stock/HALTED)\n\nNot scored: no trades recorded',
     );
   });
 

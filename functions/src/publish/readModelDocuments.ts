@@ -62,6 +62,7 @@ function createScreenerRow(stock: ScoredStock): ScreenerRow {
     total: score?.total ?? null,
     parts: score?.parts ?? null,
     rank: score?.rank ?? null,
+    topPercent: score?.topPercent ?? null,
     delta: score && (stock.change?.delta ?? null),
     marketCap: marketCap && round(marketCap),
     revenueGrowth: revenueGrowth && round(revenueGrowth, SCREENER_RATIO_DECIMALS),

@@ -8,7 +8,6 @@ import { SegmentedControl } from '../ui/SegmentedControl';
 interface FlowPeriodControlProps {
   value: FlowPeriod;
   onChange: (period: FlowPeriod) => void;
-  isFullWidth?: boolean;
 }
 
 export function FlowPeriodControl(props: FlowPeriodControlProps): ReactElement {
@@ -17,5 +16,7 @@ export function FlowPeriodControl(props: FlowPeriodControlProps): ReactElement {
     value: period,
     label: t('dayCount', { count: period }),
   }));
-  return <SegmentedControl accessibilityLabel={t('period')} options={options} {...props} />;
+  return (
+    <SegmentedControl isFullWidth accessibilityLabel={t('period')} options={options} {...props} />
+  );
 }

@@ -8,5 +8,5 @@ export const CHANGE_CAUSE_NAMES: Record<ChangeCause, Record<Language, string>> =
   earningsAnnouncement: { en: 'Earnings were announced', ko: '실적 발표 반영' },
   estimateChange: { en: 'Analysts changed estimates', ko: '애널리스트 추정치 변경' },
   priceChange: { en: 'The price moved', ko: '주가 변동' },
-  windowShift: { en: 'The comparison period moved on', ko: '비교 기간 이동' },
+  windowShift: { en: 'Older data dropped out', ko: '오래된 데이터 제외' },
 };

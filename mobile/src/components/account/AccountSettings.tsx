@@ -63,7 +63,7 @@ export function AccountSettings(): ReactElement {
         />
         {user && <SessionRows user={user} />}
       </Card>
-      {user && <AlertSection />}
+      <AlertSection isSignedIn={user !== null} />
     </>
   );
 }
@@ -107,7 +107,7 @@ function SessionRows({ user }: { user: User }): ReactElement {
   );
 }
 
-function AlertSection(): ReactElement {
+function AlertSection({ isSignedIn }: { isSignedIn: boolean }): ReactElement {
   const { t } = useTranslation('alerts');
   const navigation = useAppNavigation();
   const enabledAlerts = useAlerts().currentData?.filter(
@@ -117,8 +117,12 @@ function AlertSection(): ReactElement {
     <>
       <SectionLabel label={t('section')} />
       <View style={styles.alerts}>
-        <OfflineNotice message={t('offline')} />
-        <PushPermissionBanner />
+        {isSignedIn && (
+          <>
+            <OfflineNotice message={t('offline')} />
+            <PushPermissionBanner />
+          </>
+        )}
         <Card padding="rows">
           <ListRow
             icon={Bell}

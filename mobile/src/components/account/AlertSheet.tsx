@@ -11,9 +11,9 @@ import { useAppDispatch } from '../../store/hooks';
 import type { UserStockKey } from '../../store/watchItems';
 import { spacing } from '../../theme/tokens';
 import { Button } from '../../ui/Button';
+import { ErrorText } from '../../ui/ErrorText';
 import { Sheet } from '../../ui/Sheet';
 import { showToast } from '../../ui/toast';
-import { FormError } from './FormError';
 import { OfflineNotice } from './OfflineNotice';
 import { PushPermissionBanner } from './PushPermissionBanner';
 import { ThresholdStepper } from './ThresholdStepper';
@@ -69,7 +69,7 @@ export function AlertSheet({ uid, code, name, onClose }: AlertSheetProps): React
         <ThresholdStepper value={threshold} onChange={setEditedThreshold} />
         <OfflineNotice message={t('offline')} />
         <PushPermissionBanner />
-        {status === 'failed' && <FormError message={t('saveFailed')} />}
+        {status === 'failed' && <ErrorText message={t('saveFailed')} />}
         <Button
           label={t('save')}
           isLoading={status === 'saving'}

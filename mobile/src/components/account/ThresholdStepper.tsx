@@ -3,7 +3,7 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../theme/tokens';
 import { Chip } from '../../ui/Chip';
@@ -23,6 +23,7 @@ export function ThresholdStepper({ value, onChange }: ThresholdStepperProps): Re
 
   function selectValue(nextValue: number): void {
     playSelectionHaptic();
+    AccessibilityInfo.announceForAccessibility(t('threshold', { count: nextValue }));
     onChange(nextValue);
   }
 
@@ -35,12 +36,7 @@ export function ThresholdStepper({ value, onChange }: ThresholdStepperProps): Re
           isDisabled={value <= ALERT_THRESHOLD.minimum}
           onPress={() => selectValue(value - 1)}
         />
-        <View
-          accessible
-          accessibilityLabel={t('threshold', { count: value })}
-          accessibilityLiveRegion="polite"
-          style={styles.value}
-        >
+        <View accessible accessibilityLabel={t('threshold', { count: value })} style={styles.value}>
           <Text size={56} weight="semibold" mono>
             {value}
           </Text>

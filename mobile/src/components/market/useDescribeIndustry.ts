@@ -2,6 +2,7 @@ import type { Industry } from '@yukgak/domain/documents/market';
 import { formatNumber } from '@yukgak/domain/format';
 import { useTranslation } from 'react-i18next';
 
+import { useDescribeChange } from '../useDescribeChange';
 import { useFormat } from '../useFormat';
 
 export function formatAverageScore(averageScore: number | null): string {
@@ -13,11 +14,7 @@ export function useDescribeIndustry(): (industry: Industry) => string {
   const { t } = useTranslation(['market', 'common']);
   const { getIndustryName } = useFormat();
 
-  function describeChange(change: number): string {
-    if (change === 0) return t('common:change.flat');
-    const value = formatNumber(Math.abs(change), { fractionDigits: 1 });
-    return t(change > 0 ? 'common:change.up' : 'common:change.down', { value });
-  }
+  const describeChange = useDescribeChange();
 
   return ({ id, avgScore, change4w }) =>
     [
@@ -25,7 +22,7 @@ export function useDescribeIndustry(): (industry: Industry) => string {
       avgScore === null
         ? t('common:noData')
         : t('industries.averageScore', { score: formatAverageScore(avgScore) }),
-      change4w !== null && t('industries.fourWeekChange', { change: describeChange(change4w) }),
+      change4w !== null && t('industries.fourWeekChange', { change: describeChange(change4w, 1) }),
     ]
       .filter(Boolean)
       .join(', ');

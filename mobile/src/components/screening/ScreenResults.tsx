@@ -2,6 +2,7 @@ import type { ListRenderItem } from '@shopify/flash-list';
 import { formatNumber } from '@yukgak/domain/format';
 import type { Criteria } from '@yukgak/domain/screening/criteria';
 import type { ScoreRange } from '@yukgak/domain/screening/scoreRange';
+import { FULL_SCORE_RANGE } from '@yukgak/domain/screening/scoreRange';
 import {
   countByTotal,
   filterByConditions,
@@ -33,7 +34,7 @@ interface ScreenResultsProps {
   query: QueryState<DecodedScreener | null>;
   criteria: Criteria;
   onRangeChange: (range: ScoreRange) => void;
-  /** The next step of the empty state. */
+  /** The next step when no score in any range matches. */
   onReset: () => void;
   /** Drawn between the range card and the count. */
   controls?: ReactNode;
@@ -68,6 +69,24 @@ export function ScreenResults({
     [getSubtitle, openStock],
   );
 
+  function renderEmptyState(): ReactElement {
+    const count = candidates.length;
+    return count === 0 ? (
+      <EmptyState
+        icon={SlidersHorizontal}
+        title={t('empty.title')}
+        action={{ label: t('empty.reset'), onPress: onReset }}
+      />
+    ) : (
+      <EmptyState
+        icon={SlidersHorizontal}
+        title={t('empty.title')}
+        message={t('empty.outsideRange', { count, formattedCount: formatNumber(count) })}
+        action={{ label: t('empty.widen'), onPress: () => onRangeChange(FULL_SCORE_RANGE) }}
+      />
+    );
+  }
+
   return (
     <List
       data={rows}
@@ -88,17 +107,9 @@ export function ScreenResults({
         </>
       }
       ListEmptyComponent={
-        <QueryView query={query} skeleton={<StockListSkeleton />}>
+        <QueryView query={query} skeleton={<StockListSkeleton />} errorTitle={t('errorTitle')}>
           {(loadedScreener) =>
-            loadedScreener ? (
-              <EmptyState
-                icon={SlidersHorizontal}
-                title={t('empty.title')}
-                action={{ label: t('empty.reset'), onPress: onReset }}
-              />
-            ) : (
-              <NotPublishedState onRetry={query.refetch} />
-            )
+            loadedScreener ? renderEmptyState() : <NotPublishedState onRetry={query.refetch} />
           }
         </QueryView>
       }

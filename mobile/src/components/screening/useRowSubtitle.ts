@@ -4,7 +4,9 @@ import type { ScoredRow } from '@yukgak/domain/screening/screenRows';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { joinDetails } from '../joinDetails';
 import { useFormat } from '../useFormat';
+import { useFormatStanding } from '../useFormatStanding';
 
 type FigureId = 'revenueGrowth' | 'debtRatio' | 'marketCap' | 'industry';
 
@@ -20,6 +22,7 @@ function getFigureId({ sortId, conditions }: Criteria): FigureId {
 export function useRowSubtitle(criteria: Criteria): (row: ScoredRow) => string {
   const { t } = useTranslation('discover');
   const { formatAmount, getIndustryName } = useFormat();
+  const formatStanding = useFormatStanding();
   const figureId = getFigureId(criteria);
 
   return useCallback(
@@ -35,10 +38,9 @@ export function useRowSubtitle(criteria: Criteria): (row: ScoredRow) => string {
               : formatPercent(value, { isSigned: figureId === 'revenueGrowth' }),
         });
       }
-      const rank = row.rank === null ? null : `#${row.rank}`;
       const listing = row.market === 'US' ? row.code : row.market;
-      return [rank, listing, formatFigure()].filter(Boolean).join(' · ');
+      return joinDetails(formatStanding(row), listing, formatFigure());
     },
-    [figureId, formatAmount, getIndustryName, t],
+    [figureId, formatAmount, formatStanding, getIndustryName, t],
   );
 }

@@ -3,12 +3,19 @@ export const discover = {
     title: 'Score range',
     minimum: 'Lowest score',
     maximum: 'Highest score',
-    freeLimit: 'Free ranges are at least {{freeWidth}} points wide. PRO narrows to {{proWidth}}.',
+    freeLimit: 'Ranges under {{freeWidth}} points need PRO.',
     proLimit: 'A range is at least {{proWidth}} points wide.',
   },
   resultCount_one: '{{formattedCount}} stock',
   resultCount_other: '{{formattedCount}} stocks',
-  empty: { title: 'No stocks match — widen the range.', reset: 'Reset filters' },
+  empty: {
+    title: 'No stocks match — widen the range.',
+    outsideRange_one: '{{formattedCount}} stock matches at another score.',
+    outsideRange_other: '{{formattedCount}} stocks match at other scores.',
+    widen: 'Show all scores',
+    reset: 'Reset filters',
+  },
+  errorTitle: 'Couldn’t load the stocks',
   removeCondition: 'Remove {{label}}',
   revenueGrowthAbove: {
     title: 'Revenue growth',
@@ -90,8 +97,8 @@ export const discover = {
     namePlaceholder: 'Name',
     save: 'Save',
     range: 'Score {{minimum}}–{{maximum}}',
-    conditionCount_one: '{{count}} condition',
-    conditionCount_other: '{{count}} conditions',
+    conditionCount_one: '{{count}} filter',
+    conditionCount_other: '{{count}} filters',
     delete: 'Delete {{name}}',
     deleted: 'Deleted {{name}}.',
     errors: {
@@ -101,7 +108,7 @@ export const discover = {
     },
   },
   presets: {
-    estimatesRaised: { name: 'Consensus raised', description: 'Up more than 1% in 4 weeks' },
+    estimatesRaised: { name: 'Consensus up', description: 'Up more than 1% in 4 weeks' },
     growthWithLowDebt: {
       name: 'Growing revenue, low debt',
       description: 'Revenue up over 20%, debt ratio under 100%',
@@ -114,6 +121,6 @@ export const discover = {
       name: 'Low valuation, sound finances',
       description: 'Valuation gap 80+, financial soundness 60+',
     },
-    estimatesCut: { name: 'Consensus cut', description: 'Down more than 1% in 4 weeks' },
+    estimatesCut: { name: 'Consensus down', description: 'Down more than 1% in 4 weeks' },
   },
 };

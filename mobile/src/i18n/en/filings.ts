@@ -4,7 +4,7 @@ export const filings = {
   amendedType: '{{typeName}} · amended',
   scopes: {
     label: 'Companies',
-    pool: 'Ranked {{poolSize}}',
+    pool: { KR: 'Ranked {{poolSize}}', US: 'Largest {{poolSize}}' },
     watchlist: 'Watchlist',
     all: 'All stocks',
   },
@@ -18,7 +18,7 @@ export const filings = {
   },
   watchlist: {
     guestTitle: 'Sign in to follow your stocks',
-    message: 'Filings of the stocks you watch gather here.',
+    message: 'Filings from the stocks you watch appear here.',
   },
   errorTitle: 'Couldn’t load the filings',
   nextPageFailed: 'Couldn’t load more filings',

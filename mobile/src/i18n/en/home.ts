@@ -17,7 +17,7 @@ export const home = {
   movers: {
     title: 'Sharp movers',
     period: '{{region}} · largest score changes from {{previousDate}} to {{date}}',
-    locked: 'See all {{count}} movers',
+    locked: 'See up to {{count}} with PRO',
     loadFailed: 'Couldn’t load the full list',
     emptyTitle: 'No sharp moves',
     emptyMessage: 'Score changes appear here after the next trading day.',

@@ -1,6 +1,6 @@
 export const market = {
   openFull: 'Open full',
-  filings: 'Filings',
+  errorTitle: 'Couldn’t load the market',
   period: 'Period',
   dayCount_one: '{{count}} day',
   dayCount_other: '{{count}} days',
@@ -11,7 +11,7 @@ export const market = {
   index: {
     title: 'Market index',
     summary:
-      'How hot KOSPI runs and how investors feel, from 0 to 100, with the day’s change on {{date}}.',
+      'How hot the KOSPI runs and how investors feel, from 0 to 100. As of {{date}}, with the change on the day.',
     close: 'Close',
     chart: 'Overheating and sentiment over {{dayCount}} trading days',
     componentsTitle: { overheat: 'Behind overheating', sentiment: 'Behind sentiment' },
@@ -52,7 +52,7 @@ export const market = {
   },
   industrySearch: {
     title: 'Search by industry',
-    summary: 'Pick an industry and a score range. These industries hold the top scores.',
+    summary: 'Pick an industry and a score range. The top-scoring stocks are in these industries.',
     leader: 'Led by {{name}}',
     allIndustries: 'All industries',
     all: 'All',

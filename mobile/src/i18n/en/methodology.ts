@@ -72,7 +72,7 @@ export const methodology = {
     },
     unscored: {
       title: 'Some stocks have no score',
-      body: 'Preferred shares, SPACs, funds, halted stocks, new listings and companies with too little data are searchable, and their page gives the reason.',
+      body: 'Preferred shares, SPACs, funds, stocks that did not trade, new listings and companies with too little data are searchable, and their page gives the reason.',
     },
     us: {
       title: 'US scores stand apart',

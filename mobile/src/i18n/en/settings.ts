@@ -18,7 +18,7 @@ export const settings = {
     korea: {
       exchange: {
         name: 'Korea Exchange (KRX)',
-        use: 'Listings, closing prices, market value and the KOSPI',
+        use: 'Listings, closing prices, market caps and the KOSPI',
       },
       filings: {
         name: 'DART, Financial Supervisory Service',

@@ -29,7 +29,8 @@ export const stockDetail = {
     preferredShare: 'A company is scored once, on its common share.',
     spac: 'A SPAC has no business of its own yet, so there are no earnings to measure.',
     fund: 'The statements of funds and REITs can’t be compared with those of operating companies.',
-    halted: 'Scores need a closing price. They resume when trading does.',
+    halted:
+      'None were recorded on the last trading day, so trading may be halted. Scores resume with the next trade.',
     newListing: 'A first score needs 20 trading days of prices.',
     insufficientData: 'A score needs at least four of the six parts, and fewer could be measured.',
     delisted: 'This stock no longer trades, so its score is no longer updated.',
@@ -59,7 +60,7 @@ export const stockDetail = {
     consolidated: 'consolidated',
     separate: 'separate',
     usNote:
-      'There are no earnings estimates for US stocks, so the measures that need them count as a neutral 50.',
+      'There are no earnings estimates for US stocks, so the facts that need them count as a neutral 50.',
     financialNote:
       'Revenue, the equity ratio and the current ratio aren’t measured for financial companies.',
   },
@@ -116,8 +117,7 @@ export const stockDetail = {
     period: 'Net buying, {{startDate}} to {{endDate}}',
     singleDay: 'Net buying on {{date}}',
     estimated: 'Estimated',
-    estimatedNote:
-      'Amounts are shares traded × the closing price. Other corporations is the remainder.',
+    estimatedNote: 'Amounts are shares traded × the closing price. “Other corps” is the remainder.',
     empty: 'No trading flow has been collected for this stock yet.',
     errorTitle: 'Couldn’t load the trading flow',
   },

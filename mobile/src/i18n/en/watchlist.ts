@@ -23,6 +23,7 @@ export const watchlist = {
   sort: { label: 'Sort by', addedAt: 'Newest', total: 'Score', change: 'Change' },
   edit: 'Edit',
   done: 'Done',
+  dayChange: 'On the day',
   addedAt: 'Added at {{total}}',
   addedUnscored: 'Added with no score',
   daysLeft_one: '{{count}} day left',

@@ -53,7 +53,7 @@ export const account: typeof english = {
   deletion: {
     title: '계정 삭제',
     description:
-      '관심 종목, 알림 설정, 알림함, 주간 리포트와 PRO 이용권이 모두 삭제되고 되돌릴 수 없어요.',
+      '관심 종목, 알림 설정, 알림함, 주간 요약과 PRO 이용권이 모두 삭제되고 되돌릴 수 없어요.',
     subscriptionWarning:
       '계정을 삭제해도 스토어 결제는 해지되지 않아요. 스토어에서 구독을 먼저 해지해 주세요.',
     passwordLabel: '본인 확인을 위해 비밀번호를 입력해 주세요',

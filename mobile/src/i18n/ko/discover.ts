@@ -5,12 +5,19 @@ export const discover: typeof english = {
     title: '점수 구간',
     minimum: '최저 점수',
     maximum: '최고 점수',
-    freeLimit: '무료는 {{freeWidth}}점 폭까지예요. PRO는 {{proWidth}}점까지 좁힐 수 있어요.',
+    freeLimit: '{{freeWidth}}점보다 좁은 구간은 PRO에서 쓸 수 있어요.',
     proLimit: '구간은 {{proWidth}}점 폭까지 좁힐 수 있어요.',
   },
   resultCount_one: '{{formattedCount}}개 종목',
   resultCount_other: '{{formattedCount}}개 종목',
-  empty: { title: '조건에 맞는 종목이 없어요. 구간을 넓혀 보세요.', reset: '조건 초기화' },
+  empty: {
+    title: '조건에 맞는 종목이 없어요. 구간을 넓혀 보세요.',
+    outsideRange_one: '다른 점수대에는 {{formattedCount}}개 종목이 있어요.',
+    outsideRange_other: '다른 점수대에는 {{formattedCount}}개 종목이 있어요.',
+    widen: '전체 구간 보기',
+    reset: '조건 초기화',
+  },
+  errorTitle: '종목을 불러오지 못했어요',
   removeCondition: '{{label}} 조건 지우기',
   revenueGrowthAbove: {
     title: '매출 성장',
@@ -38,7 +45,7 @@ export const discover: typeof english = {
   industry: '업종',
   market: {
     title: '시장',
-    description: '한국과 미국 종목은 따로 채점해서 한 목록에 섞지 않아요.',
+    description: '한국과 미국 종목은 점수를 따로 매겨서 한 목록에 섞지 않아요.',
     KR: '한국',
     KOSPI: 'KOSPI',
     KOSDAQ: 'KOSDAQ',
@@ -46,7 +53,7 @@ export const discover: typeof english = {
   },
   scope: {
     title: '검색 대상',
-    description: '선정되지 않은 종목도 같은 기준으로 채점하지만 순위는 없어요.',
+    description: '선정되지 않은 종목도 같은 기준으로 점수를 매기지만 순위는 없어요.',
     ranked: '선정 {{rankedCount}}',
     all: '전체 종목',
   },
@@ -105,15 +112,15 @@ export const discover: typeof english = {
   presets: {
     estimatesRaised: { name: '컨센서스 상향', description: '4주 동안 1% 넘게 상향' },
     growthWithLowDebt: {
-      name: '매출 성장에 낮은 부채',
+      name: '매출 성장·낮은 부채',
       description: '매출 성장 20% 초과, 부채비율 100% 미만',
     },
     earningsSurprise: {
-      name: '어닝 서프라이즈에 실적 가속',
+      name: '어닝 서프라이즈·실적 가속',
       description: '서프라이즈 80점 이상, 분기 가속 60점 이상',
     },
     lowValuation: {
-      name: '낮은 밸류에 탄탄한 재무',
+      name: '낮은 밸류·탄탄한 재무',
       description: '밸류 갭 80점 이상, 재무 건전성 60점 이상',
     },
     estimatesCut: { name: '컨센서스 하향', description: '4주 동안 1% 넘게 하향' },

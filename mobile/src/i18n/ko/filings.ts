@@ -4,7 +4,12 @@ export const filings: typeof english = {
   title: '공시',
   allTypes: '전체',
   amendedType: '{{typeName}} · 정정',
-  scopes: { label: '대상 종목', pool: '선정 {{poolSize}}', watchlist: '관심', all: '전체 종목' },
+  scopes: {
+    label: '대상 종목',
+    pool: { KR: '선정 {{poolSize}}', US: '대형주 {{poolSize}}' },
+    watchlist: '관심',
+    all: '전체 종목',
+  },
   clearStock: '{{name}}, 종목 필터 해제',
   locked: '{{dayCount}}일 이전 공시',
   empty: {

@@ -19,7 +19,7 @@ export const home: typeof english = {
   movers: {
     title: '점수 급변',
     period: '{{region}} · {{previousDate}} 대비 {{date}} 점수 변화가 큰 순서예요',
-    locked: 'PRO로 {{count}}개 모두 보기',
+    locked: 'PRO로 {{count}}개까지 보기',
     loadFailed: '전체 목록을 불러오지 못했어요',
     emptyTitle: '크게 바뀐 점수가 없어요',
     emptyMessage: '다음 거래일이 끝나면 점수 변화를 볼 수 있어요.',

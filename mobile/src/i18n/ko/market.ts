@@ -2,7 +2,7 @@ import type { market as english } from '../en/market';
 
 export const market: typeof english = {
   openFull: '전체 보기',
-  filings: '공시',
+  errorTitle: '시장 정보를 불러오지 못했어요',
   period: '기간',
   dayCount_one: '{{count}}일',
   dayCount_other: '{{count}}일',
@@ -37,7 +37,7 @@ export const market: typeof english = {
     count: '{{industryCount}}개 업종',
     highestSummary: '{{name}} 점수가 가장 높아요.',
     risenSummary: '4주 동안 {{industryCount}}개 중 {{risenCount}}개 업종이 올랐어요.',
-    noChangeYet: '점수가 4주 쌓이면 변화도 보여드려요.',
+    noChangeYet: '점수가 4주 쌓이면 변화도 보여 드려요.',
     highlights: {
       highest: '평균 1위',
       biggestRise: '가장 많이 상승',
@@ -54,7 +54,7 @@ export const market: typeof english = {
   },
   industrySearch: {
     title: '업종별 점수 검색',
-    summary: '업종과 점수 구간을 골라 종목을 찾아요. 지금 최고점 종목이 있는 업종이에요.',
+    summary: '업종과 점수 구간을 골라 종목을 찾아요. 점수가 가장 높은 종목은 아래 업종에 있어요.',
     leader: '업종 1위 {{name}}',
     allIndustries: '전체 업종',
     all: '전체',

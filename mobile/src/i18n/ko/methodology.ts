@@ -12,12 +12,12 @@ export const methodology: typeof english = {
       body: '규모가 크거나 애널리스트가 분석하는 회사예요. 고를 때 점수는 보지 않아요. 나머지 종목은 이 {{poolSize}}종목과 비교해 순위 없이 점수만 매겨요.',
     },
     metrics: {
-      title: '{{metricCount}}가지 지표를 재요',
-      body: '지표는 백분위로 바꿔요. 90이면 열 종목 중 아홉보다 낫다는 뜻이에요. 그날까지 공개된 자료만 써요.',
+      title: '{{metricCount}}가지 지표를 계산해요',
+      body: '지표는 백분위로 바꿔요. 90이면 열 종목 중 아홉보다 낫다는 뜻이에요. 그날까지 공개된 데이터만 써요.',
     },
     parts: {
       title: '여섯 항목으로 묶어요',
-      body: '항목도 0~100의 백분위예요. 자료가 없는 지표나 항목은 0점이 아니라 중립인 {{neutralPart}}점으로 계산해요.',
+      body: '항목도 0~100의 백분위예요. 데이터가 없는 지표나 항목은 0점이 아니라 중립인 {{neutralPart}}점으로 계산해요.',
     },
     total: {
       title: '비중을 곱해 더해요',
@@ -49,7 +49,7 @@ export const methodology: typeof english = {
     profitSurprise: '발표한 이익을 발표 직전 예상치와 비교해요.',
     standardizedSurprise: '전년 대비 이익 변화를 평소 변동 폭과 비교해요.',
     equityRatio: '총자산에서 자기자본이 차지하는 비율이에요.',
-    profitability: '최근 4개 분기 순이익을 총자산으로 나눠요. 금융사는 자기자본으로 나눠요.',
+    profitability: '최근 4개 분기 순이익을 총자산으로 나눠요. 금융회사는 자기자본으로 나눠요.',
     profitableQuarterRatio: '최근 최대 8개 분기 중 영업흑자를 낸 비율이에요.',
     currentRatio: '1년 안에 갚을 부채 대비 유동자산이에요.',
     targetUpside: '주가가 평균 목표주가보다 얼마나 낮은지 봐요.',
@@ -70,7 +70,7 @@ export const methodology: typeof english = {
     },
     unscored: {
       title: '점수가 없는 종목도 있어요',
-      body: '우선주, 스팩, 펀드, 거래정지·신규 상장 종목과 자료가 부족한 회사는 검색은 되지만 점수 대신 그 이유를 보여줘요.',
+      body: '우선주, 스팩, 펀드, 거래가 없었거나 새로 상장한 종목과 데이터가 부족한 회사는 검색은 되지만 점수 대신 그 이유를 보여 드려요.',
     },
     us: {
       title: '미국 점수는 따로 매겨요',

@@ -1,16 +1,16 @@
 import type { paywall as english } from '../en/paywall';
 
 export const paywall: typeof english = {
-  title: 'PRO로 더 넓게 보세요',
+  title: 'PRO로 더 깊게 보세요',
   activeTitle: 'PRO를 이용하고 있어요',
   free: '무료',
   gateTitle: 'PRO에서 볼 수 있어요',
   comparison: '{{label}}. 무료: {{free}}. PRO: {{pro}}.',
   limits: {
-    historyDayCount: '점수 이력',
+    historyDayCount: '점수·주가 이력',
     revisionCount: '컨센서스 상향·하향',
     moverCount: '점수 급변 종목',
-    minimumRangeWidth: '최소 점수 범위',
+    minimumRangeWidth: '최소 점수 구간',
     filingDayCount: '공시',
     watchDayCount: '관심 종목 보관',
     hasScoreTracking: '타임라인·주간 리포트',

@@ -16,7 +16,7 @@ export const settings: typeof english = {
   version: '버전',
   dataSources: {
     title: '데이터 출처',
-    introduction: '육각은 공개된 자료만 사용해요. 주가는 실시간이 아닌 종가예요.',
+    introduction: '육각은 공개된 데이터만 사용해요. 주가는 실시간이 아닌 종가예요.',
     korea: {
       exchange: { name: '한국거래소 통계정보', use: '상장 종목, 종가, 시가총액, 코스피 지수' },
       filings: { name: '금융감독원 전자공시시스템(DART)', use: '재무제표와 공시' },
@@ -32,7 +32,7 @@ export const settings: typeof english = {
     },
     scheduleTitle: '업데이트 시간',
     schedule:
-      '한국 점수는 다음 거래일 아침 장이 열리기 전에, 미국 점수는 미국 장이 끝난 뒤에 나와요. 공시는 매시간 모아요. 출처의 자료가 늦거나 정정될 수 있으니 중요한 숫자는 공시 원문에서 확인해 주세요.',
+      '한국 점수는 다음 거래일 아침 장이 열리기 전에, 미국 점수는 미국 장이 끝난 뒤에 나와요. 공시는 매시간 모아요. 출처의 데이터가 늦거나 정정될 수 있으니 중요한 숫자는 공시 원문에서 확인해 주세요.',
   },
   disclaimer: {
     title: '투자 유의사항',
@@ -46,8 +46,8 @@ export const settings: typeof english = {
         body: '점수는 공개된 사실을 다른 종목과 비교한 순위일 뿐 예측이 아니에요. 점수가 높은 종목도 하락할 수 있고, 원금 손실이 생길 수 있어요.',
       },
       accuracy: {
-        title: '자료가 늦거나 틀릴 수 있어요',
-        body: '외부 출처의 자료를 자동으로 처리해요. 지연되거나 빠지거나 나중에 정정될 수 있어요.',
+        title: '데이터가 늦거나 틀릴 수 있어요',
+        body: '외부 출처의 데이터를 자동으로 처리해요. 지연되거나 빠지거나 나중에 정정될 수 있어요.',
       },
       responsibility: {
         title: '판단은 본인의 몫이에요',

@@ -25,6 +25,7 @@ export const watchlist: typeof english = {
   sort: { label: '정렬', addedAt: '최근순', total: '점수순', change: '변화순' },
   edit: '편집',
   done: '완료',
+  dayChange: '전일 대비',
   addedAt: '담을 때 {{total}}점',
   addedUnscored: '담을 때 점수 없음',
   daysLeft_one: '{{count}}일 남음',

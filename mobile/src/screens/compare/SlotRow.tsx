@@ -5,9 +5,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { joinDetails } from '../../components/joinDetails';
 import { ScoreText } from '../../components/ScoreText';
 import { useDescribeStock } from '../../components/useDescribeStock';
 import { useFormat } from '../../components/useFormat';
+import { useFormatStanding } from '../../components/useFormatStanding';
 import { useOpenStock } from '../../components/useOpenStock';
 import { useTheme } from '../../theme/theme';
 import { radii, spacing } from '../../theme/tokens';
@@ -28,20 +30,21 @@ interface SlotRowProps {
 export function SlotRow({ slot: { code, color, query }, onRemove }: SlotRowProps): ReactElement {
   const { t } = useTranslation(['compare', 'stock', 'common']);
   const { colors } = useTheme();
-  const { getName, getIndustryName } = useFormat();
+  const { getName } = useFormat();
   const describeStock = useDescribeStock();
   const openStock = useOpenStock();
+  const formatStanding = useFormatStanding();
   const stock = query.currentData;
   const name = stock ? getName(stock) : code;
 
   function renderContent(): ReactElement {
     if (stock) {
       const total = getCurrentTotal(stock);
-      const { market, industryId, unscoredReason } = stock;
-      const detail = unscoredReason
+      const { market, score, unscoredReason } = stock;
+      const standing = unscoredReason
         ? t(`stock:unscoredReasons.${unscoredReason}`)
-        : industryId && getIndustryName(industryId);
-      const subtitle = [market, detail].filter(Boolean).join(' · ');
+        : score && formatStanding(score);
+      const subtitle = joinDetails(standing, market, code);
       return (
         <Touchable
           accessibilityLabel={describeStock({ ...stock, total }, subtitle)}

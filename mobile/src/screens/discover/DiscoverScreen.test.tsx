@@ -13,7 +13,7 @@ import type { RenderedApp, RenderOptions } from '../../testing/renderApp';
 
 jest.mock('expo-haptics');
 
-const LIMIT_MESSAGE = 'Free ranges are at least 20 points wide. PRO narrows to 5.';
+const LIMIT_MESSAGE = 'Ranges under 20 points need PRO.';
 const PRO = { user: TEST_USER, entitlement: PRO_ENTITLEMENT };
 const documents = {
   'screeners/KR': buildScreener([
@@ -183,6 +183,15 @@ describe('conditions', () => {
     expect(app.database.requests).toHaveLength(requestCount);
   });
 
+  it('keeps the conditions when it widens a range without matches', async () => {
+    await renderDiscover();
+    await pressButton(/^Consensus/);
+    await pressButton(/^Estimates up/);
+    await dragThumb('minimum', 80);
+    await pressButton('Show all scores');
+    expect(listStockNames()).toEqual(['Birch']);
+  });
+
   it('offers a reset when nothing matches', async () => {
     await renderDiscover();
     await pressButton(/^Consensus/);
@@ -198,7 +207,7 @@ describe('screens', () => {
   it('applies a preset', async () => {
     await renderDiscover();
     await pressButton('Screens');
-    await pressButton(/^Consensus raised/);
+    await pressButton(/^Consensus up/);
     expect(listStockNames()).toEqual(['Birch']);
   });
 

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { joinDetails } from '../../components/joinDetails';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { screenDeleted, screenSaved, selectSavedScreens } from '../../store/savedScreensSlice';
 import type { SavedScreen } from '../../store/savedScreensSlice';
@@ -37,13 +38,11 @@ export function SavedScreenList({
       [industryId, revenueGrowthAbove, debtRatioBelow, revisionDirection].filter(
         (value) => value !== null,
       ).length + PART_IDS.filter((partId) => partMinimums[partId] !== undefined).length;
-    return [
+    return joinDetails(
       t(`market.${market}`),
       t('screens.range', { ...range }),
       conditionCount > 0 && t('screens.conditionCount', { count: conditionCount }),
-    ]
-      .filter(Boolean)
-      .join(' · ');
+    );
   }
 
   function deleteScreen(screen: SavedScreen): void {

@@ -67,7 +67,9 @@ export function FilingsScreen({ route, navigation }: ScreenProps<'Filings'>): Re
             accessibilityLabel={t('scopes.label')}
             options={SCOPE_IDS.map((value) => ({
               value,
-              label: t(`scopes.${value}`, { poolSize: POOL_SIZE }),
+              label: t(value === 'pool' ? `scopes.pool.${region}` : `scopes.${value}`, {
+                poolSize: POOL_SIZE,
+              }),
             }))}
             value={scopeId}
             onChange={setScopeId}

@@ -1,7 +1,14 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { getKoreanTime } from '@yukgak/domain/dates';
+import { buildScreenerRow } from '@yukgak/domain/testing/buildScreenerRow';
 
-import { buildHomeSnapshot, buildStockCard, SCORE_DATE, TEST_TIME } from '../../testing/documents';
+import {
+  buildHomeSnapshot,
+  buildScreener,
+  buildStockCard,
+  SCORE_DATE,
+  TEST_TIME,
+} from '../../testing/documents';
 import { TEST_USER } from '../../testing/fakeAuth';
 import { PRO_ENTITLEMENT } from '../../testing/fakeBilling';
 import { advanceTime, renderApp, renderScreen } from '../../testing/renderApp';
@@ -123,7 +130,16 @@ describe('sharp movers', () => {
   test('a guest gets 5 and a row that offers the rest', async () => {
     await renderScreen('Movers', { params: { region: 'KR' }, documents: DOCUMENTS });
     expect(screen.getAllByTestId('stock-row')).toHaveLength(5);
-    expect(screen.getByLabelText('See all 20 movers, needs PRO')).toBeOnTheScreen();
+    expect(screen.getByLabelText('See up to 20 with PRO, needs PRO')).toBeOnTheScreen();
+  });
+
+  test('a mover shows its rank beside its move', async () => {
+    const screener = buildScreener([buildScreenerRow({ code: 'M1', total: 60, rank: 130 })]);
+    await renderScreen('Movers', {
+      params: { region: 'KR' },
+      documents: { ...DOCUMENTS, 'screeners/KR': screener },
+    });
+    expect(screen.getByText('#130 · 30 → 60')).toBeOnTheScreen();
   });
 
   test('a PRO user gets 20', async () => {

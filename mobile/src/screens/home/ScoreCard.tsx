@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ChangeText } from '../../components/ChangeText';
 import { Hexagon } from '../../components/Hexagon';
+import { joinDetails } from '../../components/joinDetails';
 import { ScoreText } from '../../components/ScoreText';
 import { useDescribeStock } from '../../components/useDescribeStock';
 import { useFormat } from '../../components/useFormat';
@@ -13,7 +14,6 @@ import { useOpenStock } from '../../components/useOpenStock';
 import { spacing } from '../../theme/tokens';
 import { Card } from '../../ui/Card';
 import { Text } from '../../ui/Text';
-import { TextSpan } from '../../ui/TextSpan';
 
 export const ScoreCard = memo(function ScoreCard({ card }: { card: StockCard }): ReactElement {
   const { t } = useTranslation('stock');
@@ -44,7 +44,7 @@ export const ScoreCard = memo(function ScoreCard({ card }: { card: StockCard }):
           {getName(card)}
         </Text>
         <Text size={12} color="muted">
-          <TextSpan mono>#{card.rank}</TextSpan> · {listing}
+          {joinDetails(t('rank', { rank: card.rank }), listing)}
         </Text>
         <Text size={13} color="secondary">
           {summary}

@@ -26,7 +26,7 @@ export function FlowTotals({ flows }: { flows: InvestorFlow[] }): ReactElement {
 
   return (
     <>
-      <FlowPeriodControl value={period} onChange={setPeriod} isFullWidth />
+      <FlowPeriodControl value={period} onChange={setPeriod} />
       <Card style={styles.card}>
         <SectionLabel isCompact label={t('flow.netBuying')} trailing={dateRange} />
         <InvestorFlowBars amounts={sumFlows(periodFlows)} />

@@ -43,7 +43,7 @@ export function IndustryLeaders({
         key={industryId}
         title={title}
         subtitle={subtitle}
-        figure={String(row.total)}
+        figure={row.total}
         change={<ChangeText value={row.delta} />}
         accessibilityLabel={[title, subtitle, t('stock:scoreValue', { total: row.total })].join(
           ', ',

@@ -26,7 +26,7 @@ import { RevisionsSection } from './RevisionsSection';
 import { SectionQueryView } from './SectionQueryView';
 
 export function MarketScreen(): ReactElement {
-  const { t } = useTranslation(['market', 'common', 'revisions']);
+  const { t } = useTranslation(['market', 'common', 'revisions', 'filings']);
   const navigation = useAppNavigation();
   const indexesQuery = useMarketIndexes(MARKET_INDEX_PERIODS.short);
   const industriesQuery = useIndustries();
@@ -45,7 +45,7 @@ export function MarketScreen(): ReactElement {
       <OfflineBanner query={screenQuery} date={date} />
       <ScrollContent onRefresh={screenQuery.refetch} contentContainerStyle={styles.content}>
         {haveAllFailed ? (
-          <QueryFallback query={screenQuery} skeleton={null} />
+          <QueryFallback query={screenQuery} skeleton={null} errorTitle={t('errorTitle')} />
         ) : (
           <>
             <SectionQueryView title={t('index.title')} query={indexesQuery} skeletonHeight={88}>
@@ -72,7 +72,7 @@ export function MarketScreen(): ReactElement {
         )}
         <View style={styles.links}>
           <IndustrySearchSection />
-          <LinkCard title={t('filings')} onPress={() => navigation.navigate('Filings')} />
+          <LinkCard title={t('filings:title')} onPress={() => navigation.navigate('Filings')} />
         </View>
       </ScrollContent>
     </Screen>

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsOnline } from '../../store/connectivitySlice';
 import type { QueryState } from '../../store/queryState';
 import { radii, spacing } from '../../theme/tokens';
 import { Button } from '../../ui/Button';
@@ -25,13 +26,14 @@ export function SectionQueryView<TData>({
   children,
 }: SectionQueryViewProps<TData>): ReactNode {
   const { t } = useTranslation('common');
+  const isOnline = useIsOnline();
   if (query.currentData !== undefined) return children(query.currentData);
   return (
     <SectionCard title={title}>
       {query.isError ? (
         <View style={styles.error}>
           <Text size={13} color="muted" style={styles.message}>
-            {t('error.title')}
+            {t(isOnline ? 'error.title' : 'offline.title')}
           </Text>
           <Button
             label={t('retry')}

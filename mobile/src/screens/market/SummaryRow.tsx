@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ScoreText } from '../../components/ScoreText';
 import { Divider } from '../../ui/Divider';
 import { ListRow } from '../../ui/ListRow';
 import { Text } from '../../ui/Text';
@@ -8,7 +9,8 @@ import { Text } from '../../ui/Text';
 interface SummaryRowProps {
   title: string;
   subtitle?: string;
-  figure: string;
+  /** A number is drawn as a score. */
+  figure: string | number;
   /** Drawn under the figure. */
   change?: ReactNode;
   accessibilityLabel?: string;
@@ -23,9 +25,13 @@ export function SummaryRow({ figure, change, ...rowProps }: SummaryRowProps): Re
         trailingIcon={null}
         trailing={
           <View style={styles.figures}>
-            <Text size={15} weight="semibold" mono>
-              {figure}
-            </Text>
+            {typeof figure === 'number' ? (
+              <ScoreText total={figure} size={15} />
+            ) : (
+              <Text size={15} weight="semibold" mono>
+                {figure}
+              </Text>
+            )}
             {change}
           </View>
         }

@@ -24,7 +24,10 @@ export function IndexComponents({ indexId, day }: IndexComponentsProps): ReactEl
   const values: Partial<Record<string, number>> = day.components[indexId];
   return (
     <>
-      <SectionLabel label={t(`index.componentsTitle.${indexId}`)} trailing={formatDate(day.date)} />
+      <SectionLabel
+        label={t(`index.componentsTitle.${indexId}`)}
+        trailing={`${formatDate(day.date)} · 0–100`}
+      />
       <Card style={styles.card}>
         {MARKET_INDEX_COMPONENT_IDS[indexId].map((componentId) => {
           const name = t(`index.components.${componentId}`);

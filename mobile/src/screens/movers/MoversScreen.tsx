@@ -11,30 +11,27 @@ import { OfflineBanner } from '../../components/OfflineBanner';
 import { QueryFallback } from '../../components/QueryFallback';
 import { QueryView } from '../../components/QueryView';
 import { StockListSkeleton } from '../../components/StockListSkeleton';
-import { StockRow } from '../../components/StockRow';
 import { useFormat } from '../../components/useFormat';
-import { useOpenStock } from '../../components/useOpenStock';
 import { useHomeSnapshot } from '../../store/homeSnapshots';
 import { useProMovers } from '../../store/movers';
+import { useScreener } from '../../store/screeners';
 import { spacing } from '../../theme/tokens';
 import { EmptyState } from '../../ui/EmptyState';
 import { List } from '../../ui/List';
 import { Screen } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
 import { Text } from '../../ui/Text';
-
-function describeMove({ code, total, delta }: Mover): string {
-  return `${code} · ${total - delta} → ${total}`;
-}
+import { MoverRow } from './MoverRow';
 
 export function MoversScreen({ route }: ScreenProps<'Movers'>): ReactElement {
   const { t } = useTranslation(['home', 'common']);
   const { formatDate } = useFormat();
-  const openStock = useOpenStock();
   const query = useHomeSnapshot(route.params.region);
   const snapshot = query.currentData;
   const proMovers = useProMovers(snapshot);
   const movers: Mover[] = proMovers?.currentData ?? snapshot?.movers ?? [];
+  const screener = useScreener(route.params.region).currentData;
+  const rowsByCode = screener?.date === snapshot?.date ? screener?.rowsByCode : undefined;
 
   function renderFooter(): ReactElement | null {
     // A list shorter than the free tier's cap is already complete.
@@ -57,9 +54,7 @@ export function MoversScreen({ route }: ScreenProps<'Movers'>): ReactElement {
       <List
         data={movers}
         keyExtractor={(mover) => mover.code}
-        renderItem={({ item }) => (
-          <StockRow stock={item} subtitle={describeMove(item)} onPress={openStock} />
-        )}
+        renderItem={({ item }) => <MoverRow mover={item} row={rowsByCode?.get(item.code)} />}
         onRefresh={() => Promise.all([query.refetch(), proMovers?.refetch()])}
         ListHeaderComponent={
           snapshot?.previousDate ? (

@@ -3,27 +3,21 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { StockPreview } from '../../app/routes';
+import { joinDetails } from '../../components/joinDetails';
 import { StockRow } from '../../components/StockRow';
-import { useFormat } from '../../components/useFormat';
+import { useFormatStanding } from '../../components/useFormatStanding';
 
 interface SearchResultRowProps {
   row: ScreenerRow;
   onPress: (stock: StockPreview) => void;
 }
 
-/** A stock without a score gives the reason in place of its industry. */
+/** A stock without a score gives the reason in place of its rank. */
 export function SearchResultRow({ row, onPress }: SearchResultRowProps): ReactElement {
   const { t } = useTranslation(['stock', 'common']);
-  const { getIndustryName } = useFormat();
-  const { code, market, industryId, unscoredReason } = row;
-  const subtitle = [
-    code,
-    market === 'US' ? t('common:regions.US') : market,
-    unscoredReason
-      ? t(`unscoredReasons.${unscoredReason}`)
-      : industryId && getIndustryName(industryId),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  const formatStanding = useFormatStanding();
+  const { code, market, unscoredReason } = row;
+  const standing = unscoredReason ? t(`unscoredReasons.${unscoredReason}`) : formatStanding(row);
+  const subtitle = joinDetails(standing, market === 'US' ? t('common:regions.US') : market, code);
   return <StockRow stock={row} subtitle={subtitle} onPress={onPress} />;
 }

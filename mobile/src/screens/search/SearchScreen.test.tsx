@@ -26,7 +26,7 @@ const documents = {
       total: null,
       unscoredReason: 'newListing',
     }),
-    buildScreenerRow({ code: '777770', name: MARKUP_NAME }),
+    buildScreenerRow({ code: '777770', name: MARKUP_NAME, rank: null, topPercent: 40 }),
   ]),
   'screeners/US': buildScreener(
     [buildScreenerRow({ code: 'BRK.B', name: 'Berkshire Hathaway', market: 'US' })],
@@ -52,7 +52,13 @@ it('finds Korean and US stocks without a request', async () => {
 it('gives the reason that a stock has no score', async () => {
   await renderScreen('Search', { documents });
   await typeText('0126Z0');
-  expect(screen.getByText('0126Z0 · KOSPI · Newly listed')).toBeOnTheScreen();
+  expect(screen.getByText('Newly listed · KOSPI · 0126Z0')).toBeOnTheScreen();
+});
+
+it('gives the percentile of a scored stock without a rank', async () => {
+  await renderScreen('Search', { documents });
+  await typeText('777770');
+  expect(screen.getByText('Top 40% · KOSPI · 777770')).toBeOnTheScreen();
 });
 
 it('shows markup in a name as text', async () => {
@@ -125,5 +131,5 @@ it('does not claim that nothing matches while a region has failed to load', asyn
     prepare: ({ database }) => database.failRequests('screeners/KR'),
   });
   await typeText('samsung');
-  expect(screen.getByText('Couldn’t load this')).toBeOnTheScreen();
+  expect(screen.getByText('Couldn’t load the stocks')).toBeOnTheScreen();
 });

@@ -3,7 +3,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { useCallback, useMemo, useRef, useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, StyleSheet } from 'react-native';
 
 import type { ScreenProps, StockPreview } from '../../app/routes';
 import { NotPublishedState } from '../../components/NotPublishedState';
@@ -30,7 +30,7 @@ import { SearchResultRow } from './SearchResultRow';
 import { useSearchIndex } from './useSearchIndex';
 
 export function SearchScreen({ route, navigation }: ScreenProps<'Search'>): ReactElement {
-  const { t } = useTranslation('search');
+  const { t } = useTranslation(['search', 'discover']);
   const dispatch = useAppDispatch();
   const openStock = useOpenStock();
   const compareCodes = route.params?.compareCodes;
@@ -74,7 +74,14 @@ export function SearchScreen({ route, navigation }: ScreenProps<'Search'>): Reac
   }
 
   function renderEmptyState(): ReactElement | null {
-    if (!isComplete) return <QueryFallback query={query} skeleton={<StockListSkeleton />} />;
+    if (!isComplete)
+      return (
+        <QueryFallback
+          query={query}
+          skeleton={<StockListSkeleton />}
+          errorTitle={t('discover:errorTitle')}
+        />
+      );
     if (index.length === 0) return <NotPublishedState onRetry={query.refetch} />;
     if (text.trim() === '') return null;
     return (
@@ -96,18 +103,21 @@ export function SearchScreen({ route, navigation }: ScreenProps<'Search'>): Reac
         />
       </ScreenHeader>
       <OfflineBanner query={query} date={date} />
-      <List
-        ref={list}
-        data={items}
-        renderItem={renderItem}
-        getItemType={(item) => typeof item}
-        keyExtractor={(item) => (typeof item === 'string' ? item : item.code)}
-        automaticallyAdjustKeyboardInsets
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
-        onRefresh={query.refetch}
-        ListEmptyComponent={renderEmptyState()}
-      />
+      <KeyboardAvoidingView behavior="padding" style={styles.results}>
+        <List
+          ref={list}
+          data={items}
+          renderItem={renderItem}
+          getItemType={(item) => typeof item}
+          keyExtractor={(item) => (typeof item === 'string' ? item : item.code)}
+          keyboardDismissMode="on-drag"
+          keyboardShouldPersistTaps="handled"
+          onRefresh={query.refetch}
+          ListEmptyComponent={renderEmptyState()}
+        />
+      </KeyboardAvoidingView>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ results: { flex: 1 } });

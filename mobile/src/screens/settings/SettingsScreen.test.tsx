@@ -22,6 +22,12 @@ describe('Settings', () => {
     expect(screen.getByText('Version')).toHaveStyle({ color: '#f0f3f8' });
   });
 
+  test('the alert row tells a guest how to get alerts', async () => {
+    await renderScreen('Settings');
+    await pressControl('Score alerts');
+    expect(screen.getByText('Sign in, then tap the bell on any stock.')).toBeOnTheScreen();
+  });
+
   test('the language changes at once', async () => {
     await renderScreen('Settings');
     await pressControl('한국어');

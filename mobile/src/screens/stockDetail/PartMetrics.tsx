@@ -8,6 +8,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { joinDetails } from '../../components/joinDetails';
 import { MISSING_VALUE, useFigureFormat } from '../../components/useFigureFormat';
 import { useFormat } from '../../components/useFormat';
 import { useOpenDocument } from '../../components/useOpenDocument';
@@ -71,11 +72,11 @@ function MetricRow({
     return t(isAboveMedian ? 'stock:topPercent' : 'stock:bottomPercent', { percent });
   }
 
-  const details = [
+  const details = joinDetails(
     t('breakdown.weight', { weight }),
     result ? describePeriod(result) : t('breakdown.missing'),
     result && comparisonGroup === 'industry' && t('breakdown.withinIndustry'),
-  ].filter(Boolean);
+  );
 
   return (
     <View accessible style={styles.metric}>
@@ -89,7 +90,7 @@ function MetricRow({
       </View>
       <View style={styles.line}>
         <Text size={12} color="secondary" style={styles.label}>
-          {details.join(' · ')}
+          {details}
         </Text>
         {result && (
           <Text size={12} color="secondary">
@@ -110,12 +111,10 @@ function ReportLink({ report }: { report: ReportReference }): ReactElement {
   const { formatDate } = useFormat();
   const openDocument = useOpenDocument();
   const { url, basis, filedDate } = report;
-  const title = [
+  const title = joinDetails(
     t('breakdown.report', { date: formatDate(filedDate) }),
     basis && t(`breakdown.${basis}`),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  );
   const color = url === null ? 'muted' : 'accent';
   const content = (
     <>

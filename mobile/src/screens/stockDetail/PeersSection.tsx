@@ -6,9 +6,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAppNavigation } from '../../app/routes';
+import { joinDetails } from '../../components/joinDetails';
 import { QueryView } from '../../components/QueryView';
 import { StockListSkeleton } from '../../components/StockListSkeleton';
 import { StockRow } from '../../components/StockRow';
+import { useFormatStanding } from '../../components/useFormatStanding';
 import { useOpenStock } from '../../components/useOpenStock';
 import { replaceQueryData } from '../../store/queryState';
 import { useScreener } from '../../store/screeners';
@@ -24,6 +26,7 @@ export function PeersSection({ stock }: { stock: StockDocument }): ReactElement 
   const { t } = useTranslation('stockDetail');
   const navigation = useAppNavigation();
   const openStock = useOpenStock();
+  const formatStanding = useFormatStanding();
   const query = useScreener(getRegion(stock.market));
   const screener = query.currentData;
   const peers =
@@ -66,7 +69,7 @@ export function PeersSection({ stock }: { stock: StockDocument }): ReactElement 
                 <StockRow
                   key={row.code}
                   stock={row}
-                  subtitle={`${row.code} · ${row.market}`}
+                  subtitle={joinDetails(formatStanding(row), row.market, row.code)}
                   onPress={openStock}
                 />
               ))}

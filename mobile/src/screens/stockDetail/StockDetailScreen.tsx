@@ -21,7 +21,7 @@ import { ScrollContent } from '../../ui/ScrollContent';
 import { DetailHeader } from './DetailHeader';
 import { DetailSections } from './DetailSections';
 import { DetailSkeleton } from './DetailSkeleton';
-import { ScoreCard } from './ScoreCard';
+import { ScoreOverview } from './ScoreOverview';
 import { StockHeading } from './StockHeading';
 import { UnscoredNotice } from './UnscoredNotice';
 
@@ -97,7 +97,7 @@ export function StockDetailScreen({ route, navigation }: ScreenProps<'StockDetai
           {preview && <StockHeading preview={preview} stock={stock} />}
           {stock && <UnscoredNotice stock={stock} />}
           {preview && (
-            <ScoreCard preview={preview} stock={stock} isLoading={!stock && !query.isError} />
+            <ScoreOverview preview={preview} stock={stock} isLoading={!stock && !query.isError} />
           )}
           {stock?.riskFlags.map((riskFlag) => (
             <Banner

@@ -57,7 +57,6 @@ export function TimelineList({ uid }: { uid: string }): ReactElement {
 
   return (
     <>
-      {' '}
       <OfflineBanner query={query} />
       <List
         data={changes}

@@ -9,9 +9,12 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { OnlineIconButton } from '../../components/account/OnlineIconButton';
 import { useUnwatchStock } from '../../components/account/useUnwatchStock';
 import { ChangeText } from '../../components/ChangeText';
+import { joinDetails } from '../../components/joinDetails';
 import { ScoreText } from '../../components/ScoreText';
+import { useDescribeChange } from '../../components/useDescribeChange';
 import { useDescribeStock } from '../../components/useDescribeStock';
 import { useFormat } from '../../components/useFormat';
+import { useFormatStanding } from '../../components/useFormatStanding';
 import { useOpenStock } from '../../components/useOpenStock';
 import { useClockValue } from '../../store/useToday';
 import { spacing } from '../../theme/tokens';
@@ -37,9 +40,11 @@ export const WatchRow = memo(function WatchRow({
   watchDayCount,
   isEditing,
 }: WatchRowProps): ReactElement {
-  const { t } = useTranslation(['watchlist', 'stock']);
+  const { t } = useTranslation(['watchlist', 'stock', 'common']);
   const { getName } = useFormat();
+  const describeChange = useDescribeChange();
   const describeStock = useDescribeStock();
+  const formatStanding = useFormatStanding();
   const openStock = useOpenStock();
   const unwatchStock = useUnwatchStock();
   const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
@@ -52,13 +57,21 @@ export const WatchRow = memo(function WatchRow({
     code,
     name: code,
     nameKo: code,
+    rank: null,
+    topPercent: null,
+    delta: null,
     unscoredReason: 'delisted' as const,
   };
   const addedText = scoreAtAdd === null ? t('addedUnscored') : t('addedAt', { total: scoreAtAdd });
   const daysLeftText = daysLeft === null ? undefined : t('daysLeft', { count: daysLeft });
-  const unscoredText = stock.unscoredReason
-    ? t(`stock:unscoredReasons.${stock.unscoredReason}`)
-    : undefined;
+  const standing = joinDetails(
+    entry.stock?.market === 'US' && t('common:regions.US'),
+    stock.unscoredReason
+      ? t(`stock:unscoredReasons.${stock.unscoredReason}`)
+      : formatStanding(stock),
+  );
+  const dayChangeText =
+    stock.delta === null ? undefined : `${t('dayChange')} ${describeChange(stock.delta)}`;
   const isExpiring = daysLeft !== null && daysLeft <= EXPIRY_WARNING_DAY_COUNT;
 
   return (
@@ -66,9 +79,10 @@ export const WatchRow = memo(function WatchRow({
       <Card
         accessibilityLabel={describeStock(
           { ...stock, total, delta: change },
-          unscoredText,
           addedText,
           daysLeftText,
+          standing,
+          dayChangeText,
         )}
         onPress={() => openStock(stock)}
         style={styles.card}
@@ -78,8 +92,12 @@ export const WatchRow = memo(function WatchRow({
           <Text size={15} weight="semibold" numberOfLines={1}>
             {getName(stock)}
           </Text>
+          <Text size={12} color="secondary">
+            {joinDetails(standing, stock.delta !== null && t('dayChange'))}{' '}
+            <ChangeText value={stock.delta} />
+          </Text>
           <Text size={12} color="muted">
-            {[unscoredText, addedText].filter(Boolean).join(' · ')}
+            {addedText}
             {daysLeftText && ' · '}
             {isExpiring ? (
               <TextSpan weight="semibold" color="text">

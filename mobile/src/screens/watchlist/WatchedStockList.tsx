@@ -51,6 +51,9 @@ export function WatchedStockList({ uid }: { uid: string }): ReactElement {
     <>
       <OfflineBanner query={query} date={stocks?.date} />
       <List
+        // FlashList measures the rows of a hidden screen as 0 high. If it is then emptied, it keeps that
+        // estimate and never draws another row.
+        key={String(hasEntries)}
         data={entries}
         keyExtractor={({ code }) => code}
         renderItem={({ item }) => (

@@ -11,6 +11,7 @@ const SCORED_ROW = {
   total: 35,
   parts: { consensus: 10, qAccel: 20, valueGap: 30, surprise: 40, soundness: 50, priceAppeal: 60 },
   rank: 7,
+  topPercent: 2,
   delta: -2,
   isInPool: true,
   unscoredReason: null,

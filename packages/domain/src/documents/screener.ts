@@ -9,6 +9,8 @@ export interface ScreenerRow extends Stock {
   total: number | null;
   parts: Parts | null;
   rank: number | null;
+  /** As in `DailyScore`. A list shows it for a stock without a rank. */
+  topPercent: number | null;
   delta: number | null;
   isInPool: boolean;
   unscoredReason: UnscoredReason | null;
@@ -44,6 +46,7 @@ type ScreenerTuple = [
   revenueGrowth: number | null,
   debtRatio: number | null,
   revisionDirection: RevisionDirection | null,
+  topPercent: number | null,
 ];
 
 function encodeRow(row: ScreenerRow): ScreenerTuple {
@@ -65,6 +68,7 @@ function encodeRow(row: ScreenerRow): ScreenerTuple {
     row.revenueGrowth,
     row.debtRatio,
     row.revisionDirection,
+    row.topPercent,
   ];
 }
 
@@ -87,6 +91,7 @@ function decodeRow(tuple: ScreenerTuple): ScreenerRow {
     revenueGrowth: tuple[13],
     debtRatio: tuple[14],
     revisionDirection: tuple[15],
+    topPercent: tuple[16],
   };
 }
 

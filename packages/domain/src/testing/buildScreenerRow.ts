@@ -14,6 +14,7 @@ export function buildScreenerRow(overrides: Partial<ScreenerRow> = {}): Screener
     total,
     parts: total === null ? null : createParts(() => total),
     rank: total === null ? null : 1,
+    topPercent: total === null ? null : 1,
     delta: total === null ? null : 0,
     isInPool: total !== null,
     unscoredReason: total === null ? 'insufficientData' : null,

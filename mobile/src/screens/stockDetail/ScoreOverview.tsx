@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { StockPreview } from '../../app/routes';
 import { ChangeText } from '../../components/ChangeText';
+import { joinDetails } from '../../components/joinDetails';
 import { LabelledHexagon } from '../../components/LabelledHexagon';
 import { ScoreText } from '../../components/ScoreText';
 import { useFormat } from '../../components/useFormat';
@@ -17,13 +18,17 @@ import { Text } from '../../ui/Text';
 import { useIsNarrowScreen } from '../../ui/useIsNarrowScreen';
 import { ScoreBasis } from './ScoreBasis';
 
-interface ScoreCardProps {
+interface ScoreOverviewProps {
   preview: StockPreview;
   stock: StockDocument | undefined;
   isLoading: boolean;
 }
 
-export function ScoreCard({ preview, stock, isLoading }: ScoreCardProps): ReactElement | null {
+export function ScoreOverview({
+  preview,
+  stock,
+  isLoading,
+}: ScoreOverviewProps): ReactElement | null {
   const { t } = useTranslation(['stockDetail', 'stock']);
   const { formatDate } = useFormat();
   const isNarrowScreen = useIsNarrowScreen();
@@ -34,11 +39,12 @@ export function ScoreCard({ preview, stock, isLoading }: ScoreCardProps): ReactE
   const label = score
     ? t(stock.unscoredReason ? 'score.last' : 'score.dated', { date: formatDate(score.date) })
     : t('stock:score');
-  const standings = [
-    rank && t('score.rank', { rank, stockCount: market === 'US' ? CARD_COUNT : POOL_SIZE }),
+  const standing = joinDetails(
+    typeof rank === 'number' &&
+      t('score.rank', { rank, stockCount: market === 'US' ? CARD_COUNT : POOL_SIZE }),
     rank === null && t('score.unranked'),
     score && t('score.topPercent', { percent: score.topPercent }),
-  ].filter(Boolean);
+  );
 
   return (
     <Card style={styles.card}>
@@ -65,11 +71,11 @@ export function ScoreCard({ preview, stock, isLoading }: ScoreCardProps): ReactE
             <ChangeText value={delta} size={14} />
           )}
           <Text size={12} color="secondary">
-            {standings.join(' · ')}
+            {standing}
           </Text>
         </View>
         <View style={styles.hexagon}>
-          <LabelledHexagon size={isNarrowScreen ? 132 : 104} parts={parts} />
+          <LabelledHexagon size={isNarrowScreen ? 88 : 104} parts={parts} />
         </View>
       </View>
       {score && <ScoreBasis score={score} />}
