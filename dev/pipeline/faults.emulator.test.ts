@@ -75,6 +75,43 @@ describe('a fault in a source that the scores need', () => {
   });
 });
 
+describe('an outage of the exchange and the filings system for several days', () => {
+  it("loses no day's estimates or target prices", async () => {
+    const pipeline = await startPipeline(market, firstLoad);
+    pipeline.server.injectFault({ host: 'krx', kind: 'serverError' });
+    pipeline.server.injectFault({ host: 'openDart', kind: 'serverError' });
+    for (const date of ['2026-08-14', '2026-08-18']) await pipeline.invoke('KR', `${date} 08:45`);
+    expect(await pipeline.getPublishedDate('KR')).toBe('2026-08-12');
+
+    pipeline.server.clearFaults();
+    expect(listErrors(await pipeline.invoke('KR', '2026-08-18 08:55'))).toEqual([]);
+    expect(await readScores(pipeline.firestore)).toEqual(
+      await publishDirectly(market, 'KR', [...DATES, '2026-08-14'], ['2026-08-13']),
+    );
+  });
+});
+
+describe('an invalid row', () => {
+  it('is logged with its endpoint and cause', async () => {
+    const invalidMarket = mapSecurities(market, ({ prices, security }) => ({
+      prices: prices.map((price) =>
+        price.date === '2026-08-13' && security.code === '0126Z0'
+          ? { ...price, close: NaN }
+          : price,
+      ),
+    }));
+    const pipeline = await startPipeline(invalidMarket, firstLoad);
+    expect(await pipeline.invoke('KR', '2026-08-14 08:00')).toContainEqual({
+      level: 'warn',
+      message: 'Invalid rows dropped',
+      region: 'KR',
+      endpoint: expect.stringMatching(/^krx .*bydd_trd/),
+      rowCount: 1,
+      cause: expect.stringContaining('TDD_CLSPRC: expected numeric text'),
+    });
+  });
+});
+
 describe('a day that the publisher refuses', () => {
   it('is retried on its own morning, and then does not hold back the next day', async () => {
     const haltedMarket = mapSecurities(market, ({ prices }) => ({

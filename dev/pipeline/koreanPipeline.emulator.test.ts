@@ -7,14 +7,19 @@ import { Timestamp } from 'firebase-admin/firestore';
 import { beforeAll, describe, expect, it } from 'vitest';
 import {
   exportDatabase,
-  importDatabase,
   readAppSnapshot,
   readDocuments,
   readScores,
   type Documents,
 } from './documents';
 import { createTestMarket, holdValues, mapSecurities, type TestMarket } from './testMarket';
-import { listErrors, publishDirectly, runFirstLoad, startPipeline } from './testPipeline';
+import {
+  listErrors,
+  publishDirectly,
+  runFirstLoad,
+  startPipeline,
+  type TestPipeline,
+} from './testPipeline';
 
 let market: TestMarket;
 let firstLoad: Documents;
@@ -108,19 +113,35 @@ describe('the Korean pipeline', () => {
 });
 
 describe('notifications', () => {
-  it('alerts a user once after a publish', async () => {
-    const pipeline = await startPipeline(market, firstLoad);
+  function buildAlerts(): Documents {
     const alerts = market.histories.KR.securities.map(
       ({ security: { code } }): [string, AlertPreference] => [
         `users/reader/alerts/${code}`,
         { userId: 'reader', code, threshold: 1, enabled: true, pushToken: null, language: 'ko' },
       ],
     );
-    await importDatabase(pipeline.firestore, Object.fromEntries(alerts));
+    return Object.fromEntries(alerts);
+  }
+
+  async function listNotificationIds({ firestore }: TestPipeline): Promise<string[]> {
+    const { docs } = await firestore.collection('users/reader/notifications').get();
+    return docs.map(({ id }) => id);
+  }
+
+  it('alerts a user once after a publish', async () => {
+    const pipeline = await startPipeline(market, { ...firstLoad, ...buildAlerts() });
     await pipeline.invoke('KR', '2026-08-14 08:00');
     await pipeline.invoke('KR', '2026-08-14 08:10');
-    const inbox = await readDocuments(pipeline.firestore, ['users/reader/notifications']);
-    expect(Object.keys(inbox)).toEqual(['users/reader/notifications/KR_2026-08-13']);
+    expect(await listNotificationIds(pipeline)).toEqual(['KR_2026-08-13']);
+  });
+
+  it('alerts for the newest caught-up day only, when an undeclared closure follows it', async () => {
+    const closedMarket = mapSecurities(market, ({ prices }) => ({
+      prices: prices.filter(({ date }) => date !== '2026-08-18'),
+    }));
+    const pipeline = await startPipeline(closedMarket, { ...firstLoad, ...buildAlerts() });
+    await pipeline.invoke('KR', '2026-08-19 08:00');
+    expect(await listNotificationIds(pipeline)).toEqual(['KR_2026-08-14']);
   });
 
   it("builds a subscriber's digest once the week's last trading day is published", async () => {

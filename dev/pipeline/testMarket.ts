@@ -38,7 +38,7 @@ export function holdValues<TFact extends { date: IsoDate }>(
 
 /** The live sources give past estimates for one month and three months ago only. */
 function getEstimateValueDate(date: IsoDate): IsoDate {
-  if (date <= addDays(FIRST_DATE, -60)) return addDays(FIRST_DATE, -91);
+  if (date <= addDays(FIRST_DATE, -60)) return addDays(FIRST_DATE, -90);
   return date <= addDays(FIRST_DATE, -15) ? addDays(FIRST_DATE, -30) : date;
 }
 

@@ -61,8 +61,8 @@ async function createPipeline(market: TestMarket, documents: Documents): Promise
     logger,
     pushSender: null,
     minimumPoolSize: MINIMUM_POOL_SIZE,
-    createProviders: () =>
-      createLiveProviders({ credentials, connection: { ...connection, fetch } }),
+    createProviders: (onDroppedRows) =>
+      createLiveProviders({ credentials, connection: { ...connection, fetch }, onDroppedRows }),
   });
 
   return {

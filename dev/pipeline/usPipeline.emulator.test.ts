@@ -59,6 +59,25 @@ describe('the US pipeline', () => {
     );
   });
 
+  it("stores each day's target prices while an earlier day waits", async () => {
+    const pipeline = await startPipeline(market, firstLoad);
+    pipeline.server.injectFault({ host: 'secFiles', kind: 'accessDenied' });
+    for (const date of ['2026-08-14', '2026-08-15']) await pipeline.invoke('US', `${date} 09:00`);
+    expect(await pipeline.getPublishedDate('US')).toBe('2026-08-12');
+
+    pipeline.server.clearFaults();
+    expect(listErrors(await pipeline.invoke('US', '2026-08-18 07:00'))).toEqual([]);
+    const missedDates = ['2026-08-13', '2026-08-14'];
+    expect(await readScores(pipeline.firestore)).toEqual(
+      await publishDirectly(
+        market,
+        'US',
+        ['2026-08-12', ...missedDates, '2026-08-17'],
+        missedDates,
+      ),
+    );
+  });
+
   it('treats a weekday without prices as closed once a later day has them', async () => {
     const closedMarket = mapSecurities(market, ({ prices }) => ({
       prices: prices.filter(({ date }) => date !== '2026-08-13'),

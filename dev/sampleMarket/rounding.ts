@@ -1,7 +1,7 @@
 // Values are rounded to what the sources' wire formats carry, so that they survive HTTP unchanged.
 
 /** 100 million KRW, the unit of consensus estimates. */
-export const EOK = 1e8;
+const EOK = 1e8;
 
 const KOREAN_TICK_SIZES = [
   { maxPrice: 2_000, tickSize: 1 },

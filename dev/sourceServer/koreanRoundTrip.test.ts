@@ -204,7 +204,7 @@ describe('consensus', () => {
 
   test('gives the estimates of a week, a month and three months ago', async () => {
     const [stock] = securities;
-    const expected = [91, 30, 7].map((dayCount) =>
+    const expected = [90, 30, 7].map((dayCount) =>
       stock?.estimates.find(({ date }) => date === addDays(DATE, -dayCount)),
     );
     const actual = await consensus.fetchEarlierEstimates(stock?.security.code ?? '', [

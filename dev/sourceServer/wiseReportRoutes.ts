@@ -10,7 +10,7 @@ import {
 } from './servedMarket';
 import { formatDate, formatMonth, formatNumber } from './wireFormats';
 
-const LOOKBACK_DAY_COUNTS = { VAL1: 0, VAL2: 7, VAL3: 30, VAL4: 91, VAL5: 365 };
+const LOOKBACK_DAY_COUNTS = { VAL1: 0, VAL2: 7, VAL3: 30, VAL4: 90, VAL5: 365 };
 const HISTORY_ACCOUNTS = { 121500: 'operatingProfit', 122710: 'netIncome' } as const;
 const ANNOUNCED_COLUMNS = ['FY0', 'FY_1', 'FY_2'];
 

@@ -18,8 +18,10 @@ export interface Checkpoint extends Partial<Record<StockFeedName, FeedCursor>> {
   completedDate?: IsoDate;
   /** The date whose inputs are all fetched, apart from the exchange's. */
   preparedDate?: IsoDate;
-  /** The last date that was published on its own morning. Alerts and feeds follow it. */
-  liveDate?: IsoDate;
+  /** The late date whose estimates and target prices are all stored. */
+  currentOnlyInputsDate?: IsoDate;
+  /** The newest date that the pipeline has published. Alerts and feeds follow it. */
+  publishedDate?: IsoDate;
   /** Published dates up to this one are scored again, at an operator's request. */
   republishEndDate?: IsoDate;
   marketFlowDate?: IsoDate;

@@ -3,6 +3,7 @@ import { defineSecret } from 'firebase-functions/params';
 import { createLiveProviders } from '../sources/createLiveProviders';
 import { PRODUCTION_CONNECTION } from '../sources/productionConnection';
 import type { Providers } from '../sources/providers';
+import type { DroppedRowsListener } from '../sources/sourceSettings';
 
 export const SOURCE_SECRETS = {
   krxKey: defineSecret('KRX_API_KEY'),
@@ -11,9 +12,10 @@ export const SOURCE_SECRETS = {
   secContact: defineSecret('SEC_CONTACT'),
 };
 
-export function createProductionProviders(): Providers {
+export function createProductionProviders(onDroppedRows: DroppedRowsListener): Providers {
   return createLiveProviders({
     credentials: mapValues(SOURCE_SECRETS, (secret) => secret.value()),
     connection: PRODUCTION_CONNECTION,
+    onDroppedRows,
   });
 }

@@ -1,8 +1,9 @@
 import { getPreviousTradingDay } from '@yukgak/domain/calendar';
-import { getKoreanDate, type IsoDate } from '@yukgak/domain/dates';
+import type { IsoDate } from '@yukgak/domain/dates';
 import { publishDay } from '../publish/publishDay';
 import { PublishError } from '../publish/publishError';
 import { createStoredSource } from './inputs/createStoredSource';
+import { getNewestDueDate } from './newestDueDate';
 import type { RegionPipeline } from './regionPipeline';
 import { assertBeforeDeadline, type DayRun, type Run } from './run';
 import { findStaleSteps, ValidationError } from './validation';
@@ -11,9 +12,7 @@ import { getNextWeekday } from './weekdays';
 /** Loads history up to the day before the newest trading day that is due, and returns that day. */
 async function runFirstLoad(run: Run, pipeline: RegionPipeline): Promise<IsoDate> {
   const { region, clock } = run;
-  let dueDate = getPreviousTradingDay(region, getKoreanDate(clock()));
-  while (clock() < pipeline.getStartTime(dueDate)) dueDate = getPreviousTradingDay(region, dueDate);
-  const completedDate = getPreviousTradingDay(region, dueDate);
+  const completedDate = getPreviousTradingDay(region, getNewestDueDate(pipeline, clock()));
   await pipeline.loadHistory?.(run, completedDate);
   await run.lease.saveCheckpoint({ completedDate });
   run.logger.info('History loaded', { region, completedDate });
@@ -62,7 +61,9 @@ async function publishFrozenDay(day: DayRun): Promise<void> {
     republish: date <= (lease.checkpoint.republishEndDate ?? ''),
     minimumPoolSize,
   });
-  if (isCurrent) await lease.saveCheckpoint({ liveDate: date });
+  // A rerun publishes older dates again.
+  if (date > (lease.checkpoint.publishedDate ?? ''))
+    await lease.saveCheckpoint({ publishedDate: date });
   logger.info('Day published', { region, date, outcome, isBackfilled: !isCurrent });
 }
 

@@ -21,6 +21,8 @@ export interface RegionPipeline {
   /** The first load, up to and including `endDate`, of what `collectInputs` does not load itself. */
   loadHistory?(run: Run, endDate: IsoDate): Promise<void>;
   collectInputs(day: DayRun): Promise<Collection>;
+  /** The steps of `collectInputs` whose sources have no history. Needs no other input of `day`. */
+  collectCurrentOnlyInputs(day: DayRun): Promise<StepResult[]>;
   fetchFilings(run: Run, range: DateRange): Promise<SourceFiling[]>;
   /** By name. They run in order after the scores, the alerts and the filings. */
   followUpTasks: Record<string, Task>;

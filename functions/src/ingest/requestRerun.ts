@@ -53,6 +53,7 @@ export async function requestRerun(
     }
     await lease.saveCheckpoint({
       completedDate: addDays(date, -1),
+      currentOnlyInputsDate: addDays(date, -1),
       republishEndDate: max(
         [date, completedDate, republishEndDate].filter((end) => end !== undefined),
       ),

@@ -5,6 +5,7 @@ import type { Firestore } from 'firebase-admin/firestore';
 import type { Clock, PushSender } from '../dependencies';
 import type { Providers } from '../sources/providers';
 import { SourceError } from '../sources/sourceError';
+import type { DroppedRowsListener } from '../sources/sourceSettings';
 import type { Lease } from './lease';
 import type { InputStore } from './inputs/inputStore';
 import { ValidationError } from './validation';
@@ -17,7 +18,7 @@ export interface PipelineDependencies {
   logger: Logger;
   pushSender: PushSender | null;
   /** Called in each invocation, because secrets cannot be read while functions are being deployed. */
-  createProviders: () => Providers;
+  createProviders: (onDroppedRows: DroppedRowsListener) => Providers;
   /** Without it, a day is published only with a full pool. */
   minimumPoolSize?: number;
 }

@@ -8,6 +8,7 @@ import { sendAlerts } from './notificationTasks';
 import { publishDueDays } from './publishDueDays';
 import type { RegionPipeline, Task } from './regionPipeline';
 import { assertBeforeDeadline, DeadlineError, type PipelineDependencies, type Run } from './run';
+import { storeCurrentOnlyInputs } from './storeCurrentOnlyInputs';
 import { createSuspendableProviders } from './suspendableProviders';
 
 /** The longest that a scheduled function may run. */
@@ -60,17 +61,21 @@ export async function runPipeline(
     return;
   }
   try {
+    const providers = createProviders((droppedRows) =>
+      logger.warn('Invalid rows dropped', { region, ...droppedRows }),
+    );
     const run: Run = {
       ...dependencies,
       region,
       lease,
-      providers: createSuspendableProviders(createProviders(), lease, clock),
+      providers: createSuspendableProviders(providers, lease, clock),
       inputs: createInputStore(firestore, region),
       deadline: currentTime + WORK_DURATION,
     };
     await runTasks(run, {
       accessWindows: moveAccessWindows,
       scores: () => publishDueDays(run, pipeline),
+      currentOnlyInputs: () => storeCurrentOnlyInputs(run, pipeline),
       alerts: sendAlerts,
       filings: () => syncFilings(run, pipeline),
       ...pipeline.followUpTasks,

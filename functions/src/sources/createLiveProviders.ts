@@ -12,17 +12,19 @@ import { createWiseReportProvider } from './wiseReport/wiseReportProvider';
 
 /** The rate limits hold within one result, so create it once per run. */
 export function createLiveProviders(settings: SourceSettings): Providers {
-  const { connection } = settings;
   // A secret that was set from a file ends with a newline.
   const credentials = mapValues(settings.credentials, (value) => value.trim());
-  const clients = mapValues(connection.hosts, (_hostSettings, host) =>
-    createHttpClient(host, { connection, credentials }),
+  const clients = mapValues(settings.connection.hosts, (_hostSettings, host) =>
+    createHttpClient(host, { ...settings, credentials }),
   );
   return {
     exchange: createKrxProvider(clients.krx, credentials.krxKey),
     filings: createOpenDartProvider(clients.openDart, credentials.openDartKey),
     portal: createNaverProvider(clients),
-    consensus: createWiseReportProvider(clients.wiseReport, connection.hosts.wiseReport.baseUrl),
+    consensus: createWiseReportProvider(
+      clients.wiseReport,
+      settings.connection.hosts.wiseReport.baseUrl,
+    ),
     centralBank: createEcosProvider(clients.ecos, credentials.ecosKey),
     usPortal: createNaverWorldProvider(clients),
     sec: createSecProvider(clients, credentials.secContact),

@@ -39,7 +39,18 @@ export interface SourceCredentials {
   secContact: string;
 }
 
+/** The invalid rows that were left out of one response. It holds no URL and no key. */
+export interface DroppedRows {
+  endpoint: string;
+  rowCount: number;
+  /** Of the first row. */
+  cause: string;
+}
+
+export type DroppedRowsListener = (droppedRows: DroppedRows) => void;
+
 export interface SourceSettings {
   credentials: SourceCredentials;
   connection: ConnectionSettings;
+  onDroppedRows?: DroppedRowsListener;
 }

@@ -12,10 +12,10 @@ const OVERLAP_DAY_COUNTS = { KR: 0, US: 1 };
 /** Runs once an hour, from the date of the last sync that succeeded. */
 export async function syncFilings(run: Run, pipeline: RegionPipeline): Promise<void> {
   const { firestore, clock, logger, lease, region } = run;
-  const { liveDate, filingsSyncTime } = lease.checkpoint;
+  const { publishedDate, filingsSyncTime } = lease.checkpoint;
   const currentTime = clock();
   // A filing takes its company's name from the published screener.
-  if (!liveDate || isInCurrentHour(run, filingsSyncTime)) return;
+  if (!publishedDate || isInCurrentHour(run, filingsSyncTime)) return;
 
   const today = getKoreanDate(currentTime);
   const startDate = filingsSyncTime

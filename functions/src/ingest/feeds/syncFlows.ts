@@ -8,12 +8,13 @@ const FULL_DAY_COUNT = 20;
 const RECENT_DAY_COUNT = 5;
 
 export async function syncMarketFlows({ firestore, providers, lease }: Run): Promise<void> {
-  const { liveDate, marketFlowDate } = lease.checkpoint;
-  if (!liveDate || liveDate === marketFlowDate) return;
-  const flows = await providers.portal.fetchMarketFlows(liveDate, FULL_DAY_COUNT);
+  const { publishedDate, marketFlowDate } = lease.checkpoint;
+  if (!publishedDate || publishedDate === marketFlowDate) return;
+  const flows = await providers.portal.fetchMarketFlows(publishedDate, FULL_DAY_COUNT);
   await publishInvestorFlows(firestore, flows);
   // The newest day is sometimes missing in the morning; a later invocation then asks again.
-  if (flows.at(-1)?.date === liveDate) await lease.saveCheckpoint({ marketFlowDate: liveDate });
+  if (flows.at(-1)?.date === publishedDate)
+    await lease.saveCheckpoint({ marketFlowDate: publishedDate });
 }
 
 export function syncStockFlows(run: Run): Promise<void> {

@@ -13,7 +13,7 @@ describe('syncStockFeed', () => {
     const run = createTestDay();
     await publishDay(run.firestore, createTestMarket(STOCK_COUNT), DATE, SMALL_POOL);
     await run.lease.saveCheckpoint({
-      liveDate: DATE,
+      publishedDate: DATE,
       news: { date: DATE, isFullSync: true, nextIndex: STOCK_COUNT - 1 },
     });
     await syncNews(run, () => Promise.reject(new SourceError('rejectedRequest', 'HTTP 404')));

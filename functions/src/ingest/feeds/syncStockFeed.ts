@@ -33,7 +33,7 @@ function openCursor({ region, lease }: Run, name: StockFeedName, date: IsoDate):
 /** Runs once after each day's scores, the pool first. A stock that fails waits for its next turn. */
 export async function syncStockFeed<TItem>(run: Run, feed: StockFeed<TItem>): Promise<void> {
   const { firestore, lease, logger, region } = run;
-  const date = lease.checkpoint.liveDate;
+  const date = lease.checkpoint.publishedDate;
   if (!date) return;
   const cursor = openCursor(run, feed.name, date);
   if (cursor.nextIndex === FINISHED_INDEX) return;

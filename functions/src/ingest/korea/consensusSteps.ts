@@ -1,3 +1,4 @@
+import { getNextTradingDay } from '@yukgak/domain/calendar';
 import { addDays, countDaysBetween, type IsoDate } from '@yukgak/domain/dates';
 import type { EstimateSnapshot, Security } from '../../sources/marketHistory';
 import {
@@ -6,11 +7,14 @@ import {
   type FactsByCode,
   type StockFacts,
 } from '../inputs/stockFacts';
+import { createRotation } from '../rotation';
 import type { DayRun } from '../run';
 import { FALLBACK_DAY_COUNT, fetchPerStock, runStockStep, type StepResult } from '../stockStep';
 
 /** Revisions compare today's estimates with those of four and twelve weeks earlier. */
 const REVISION_DAY_COUNTS = [28, 84];
+/** In trading days. One day's request budget has room for the earlier estimates of half the companies. */
+const EARLIER_ESTIMATE_ROTATION_PERIOD = 2;
 const MAX_LOST_COVERAGE_SHARE = 0.3;
 
 function listEstimatedYears({ estimates }: Partial<StockFacts>): IsoDate[] {
@@ -35,6 +39,12 @@ function hasSnapshotFor(snapshots: EstimateSnapshot[], date: IsoDate): boolean {
   );
 }
 
+function lacksRevisionBase(snapshots: EstimateSnapshot[], date: IsoDate): boolean {
+  return REVISION_DAY_COUNTS.some(
+    (dayCount) => !hasSnapshotFor(snapshots, addDays(date, -dayCount)),
+  );
+}
+
 function collectEstimates(
   day: DayRun,
   companies: Security[],
@@ -56,7 +66,10 @@ function collectEstimates(
   });
 }
 
-/** The provider's own earlier values stand in wherever no stored snapshot is old enough. */
+/**
+ * The provider's own earlier values stand in wherever no stored snapshot is old enough. They would
+ * all expire on the same day, so the companies in the day's rotation are requested one day early.
+ */
 async function collectEarlierEstimates(
   day: DayRun,
   covered: Security[],
@@ -67,13 +80,16 @@ async function collectEarlierEstimates(
     ...getOwnFacts(code).estimates,
     ...stored.estimates,
   ];
-  const lacksSnapshot = (snapshots: EstimateSnapshot[]): boolean =>
-    REVISION_DAY_COUNTS.some((dayCount) => !hasSnapshotFor(snapshots, addDays(date, -dayCount)));
+  const isInRotation = createRotation(day, EARLIER_ESTIMATE_ROTATION_PERIOD);
+  const nextDate = getNextTradingDay('KR', date);
+  const isDue = (code: string, snapshots: EstimateSnapshot[]): boolean =>
+    lacksRevisionBase(snapshots, date) ||
+    (isInRotation(code) && lacksRevisionBase(snapshots, nextDate));
 
   await runStockStep(day, {
     name: 'earlierEstimates',
-    stocks: covered.filter(({ code }) => lacksSnapshot(getOwnFacts(code).estimates)),
-    isDue: ({ code }, stored) => lacksSnapshot(listSnapshots(code, stored)),
+    stocks: covered.filter(({ code }) => isDue(code, getOwnFacts(code).estimates)),
+    isDue: ({ code }, stored) => isDue(code, listSnapshots(code, stored)),
     fetchFacts: fetchPerStock(async ({ code }, stored) => {
       const years = listEstimatedYears(getOwnFacts(code)).slice(0, 2);
       const storedDates = listSnapshots(code, stored).map((snapshot) => snapshot.date);
@@ -98,12 +114,23 @@ function collectTargetPrices(day: DayRun, covered: Security[]): Promise<StepResu
   });
 }
 
-function collectAnnouncements(
+async function loadCoverage(
+  { inputs, date }: DayRun,
+  companies: Security[],
+): Promise<{ covered: Security[]; getOwnFacts: FactLookup }> {
+  const getOwnFacts = await loadStockFacts(inputs, ['estimates'], {
+    startDate: date,
+    endDate: date,
+  });
+  return { covered: companies.filter(({ code }) => hasCoverage(getOwnFacts(code))), getOwnFacts };
+}
+
+export async function collectAnnouncements(
   day: DayRun,
-  covered: Security[],
+  companies: Security[],
   isRefreshDue: (code: string) => boolean,
-  getOwnFacts: FactLookup,
 ): Promise<StepResult> {
+  const { covered, getOwnFacts } = await loadCoverage(day, companies);
   return runStockStep(day, {
     name: 'announcements',
     stocks: covered,
@@ -129,14 +156,11 @@ export async function collectConsensus(
   isRefreshDue: (code: string) => boolean,
 ): Promise<StepResult[]> {
   const estimateResult = await collectEstimates(day, companies, isRefreshDue);
-  const range = { startDate: day.date, endDate: day.date };
-  const getOwnFacts = await loadStockFacts(day.inputs, ['estimates'], range);
-  const covered = companies.filter(({ code }) => hasCoverage(getOwnFacts(code)));
+  const { covered, getOwnFacts } = await loadCoverage(day, companies);
   const targetResult = await collectTargetPrices(day, covered);
-  const announcementResult = await collectAnnouncements(day, covered, isRefreshDue, getOwnFacts);
   // In an outage, one more step of timeouts could keep every invocation from reaching the scores.
   const isOutage = day.isCurrent && covered.every(({ code }) => getOwnFacts(code).isPending);
   // Without earlier values only the revisions are missing, so their result blocks nothing.
   if (!isOutage) await collectEarlierEstimates(day, covered, getOwnFacts);
-  return [estimateResult, targetResult, announcementResult];
+  return [estimateResult, targetResult];
 }

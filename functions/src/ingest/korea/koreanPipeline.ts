@@ -1,5 +1,6 @@
 import { isTradingDay } from '@yukgak/domain/calendar';
 import type { IsoDate } from '@yukgak/domain/dates';
+import type { Security } from '../../sources/marketHistory';
 import { syncMarketFlows, syncStockFlows } from '../feeds/syncFlows';
 import { syncNews } from '../feeds/syncStockFeed';
 import { isListed, readPreviousSecurities } from '../inputs/securities';
@@ -8,7 +9,7 @@ import type { Collection, RegionPipeline } from '../regionPipeline';
 import { createRotation, WEEKLY_ROTATION_PERIOD } from '../rotation';
 import type { DayRun, Run } from '../run';
 import type { StepResult } from '../stockStep';
-import { collectConsensus } from './consensusSteps';
+import { collectAnnouncements, collectConsensus } from './consensusSteps';
 import {
   ensurePrices,
   ensureSecurities,
@@ -31,6 +32,17 @@ async function loadHistory(run: Run, endDate: IsoDate): Promise<void> {
   await ensureIndicators(run, lastTradingDate);
 }
 
+function selectCompanies(securities: Security[]): Security[] {
+  return securities.filter((security) => security.kind === 'commonShare' && isListed(security));
+}
+
+/** Needs neither the exchange nor the filings system, so their failures lose no consensus. */
+async function collectCurrentOnlyInputs(day: DayRun): Promise<StepResult[]> {
+  const { securities } = await readPreviousSecurities(day);
+  const isInRotation = createRotation(day, WEEKLY_ROTATION_PERIOD);
+  return collectConsensus(day, selectCompanies(securities), isInRotation);
+}
+
 /**
  * Everything that does not come from the exchange, for the previous day's companies: a new listing
  * has no score for 20 sessions.
@@ -38,9 +50,7 @@ async function loadHistory(run: Run, endDate: IsoDate): Promise<void> {
 async function collectCompanyInputs(day: DayRun): Promise<StepResult[]> {
   const { previousDate, securities } = await readPreviousSecurities(day);
   if (!previousDate) throw new Error(`No securities are stored before ${day.date}`);
-  const companies = securities.filter(
-    (security) => security.kind === 'commonShare' && isListed(security),
-  );
+  const companies = selectCompanies(securities);
   const filerCodes = new Set(
     (await ensureResultFilings(day, previousDate)).map(({ code }) => code),
   );
@@ -52,6 +62,7 @@ async function collectCompanyInputs(day: DayRun): Promise<StepResult[]> {
   await ensureIndustries(day);
   return [
     ...(await collectConsensus(day, companies, isRefreshDue)),
+    await collectAnnouncements(day, companies, isRefreshDue),
     await collectReports(day, companies),
     await collectPerShareFigures(day, companies, isRefreshDue),
   ];
@@ -90,6 +101,7 @@ export const KOREAN_PIPELINE: RegionPipeline = {
   getExpiryTime,
   loadHistory,
   collectInputs,
+  collectCurrentOnlyInputs,
   fetchFilings: fetchKoreanFilings,
   followUpTasks: {
     marketFlows: syncMarketFlows,

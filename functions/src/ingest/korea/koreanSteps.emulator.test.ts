@@ -1,7 +1,13 @@
+import { listTradingDays } from '@yukgak/domain/calendar';
+import { addDays, type IsoDate } from '@yukgak/domain/dates';
+import { range } from 'es-toolkit';
 import { describe, expect, it, vi } from 'vitest';
+import { findSnapshot, getSnapshotRange } from '../../scoring/facts/datedSeries';
 import type { Security } from '../../sources/marketHistory';
 import type { ConsensusProvider, ExchangeProvider, FilingsProvider } from '../../sources/providers';
 import { SourceError } from '../../sources/sourceError';
+import { normalizeSeries } from '../inputs/normalizeSeries';
+import { loadStockFacts } from '../inputs/stockFacts';
 import { createTestDay } from '../testing/createTestDay';
 import { collectConsensus } from './consensusSteps';
 import { ensureSecurities } from './exchangeSteps';
@@ -31,7 +37,7 @@ describe('collectConsensus', () => {
   ) {
     const fetchEarlierEstimates = vi.fn(async () => []);
     const day = createTestDay({
-      consensus: { fetchEstimates, fetchEarlierEstimates, fetchAnnouncements: async () => [] },
+      consensus: { fetchEstimates, fetchEarlierEstimates },
       portal: { fetchTargetPrice: async () => null },
     });
     const facts = { [BANK.code]: { estimates: [snapshot] } };
@@ -59,6 +65,43 @@ describe('collectConsensus', () => {
     const snapshot = { date: '2026-08-11', fiscalYears: FISCAL_YEARS };
     const outcome = await collectAfterSnapshot(snapshot, () => Promise.reject(OUTAGE));
     expect(outcome.fetchEarlierEstimates).not.toHaveBeenCalled();
+  });
+
+  it('keeps both revision bases with daily requests for half the companies, over a holiday too', async () => {
+    const companies = range(10).map((index) => ({ ...BANK, code: `1000${index}0` }));
+    const fetchEarlierEstimates = vi.fn<ConsensusProvider['fetchEarlierEstimates']>();
+    const day = createTestDay({
+      consensus: { fetchEstimates: async () => FISCAL_YEARS, fetchEarlierEstimates },
+      portal: { fetchTargetPrice: async () => null },
+    });
+    async function collectDay(date: IsoDate): Promise<void> {
+      fetchEarlierEstimates.mockClear().mockResolvedValue(
+        [90, 30, 7].map((dayCount) => ({
+          date: addDays(date, -dayCount),
+          fiscalYears: FISCAL_YEARS,
+        })),
+      );
+      await collectConsensus({ ...day, date }, companies, () => false);
+    }
+
+    await collectDay('2026-08-12');
+    for (const date of listTradingDays('KR', { startDate: '2026-08-13', endDate: '2026-08-25' })) {
+      await collectDay(date);
+      expect(fetchEarlierEstimates.mock.calls.length).toBeLessThanOrEqual(companies.length / 2);
+      const getFacts = await loadStockFacts(day.inputs, ['earlierEstimates'], {
+        startDate: date,
+        endDate: date,
+      });
+      const bases = companies.flatMap(({ code }) =>
+        [28, 84].map((dayCount) =>
+          findSnapshot(
+            normalizeSeries(getFacts(code).estimates),
+            getSnapshotRange(addDays(date, -dayCount)),
+          ),
+        ),
+      );
+      expect(bases).not.toContain(undefined);
+    }
   });
 });
 

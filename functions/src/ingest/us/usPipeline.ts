@@ -8,6 +8,7 @@ import { readPreviousSecurities } from '../inputs/securities';
 import { loadStockFacts } from '../inputs/stockFacts';
 import type { Collection, RegionPipeline } from '../regionPipeline';
 import { assertBeforeDeadline, type DayRun, type Run } from '../run';
+import type { StepResult } from '../stockStep';
 import { assertRowCount } from '../validation';
 import { buildSecurities } from './buildSecurities';
 import { getDueTime, getExpiryTime, getLastClosedSession, getStartTime } from './usSchedule';
@@ -51,7 +52,7 @@ async function collectInputs(day: DayRun): Promise<Collection> {
   await inputs.write('securities', date, securities);
   return [
     statementResult,
-    await collectTargetPrices(day, companies, await loadStockFacts(inputs, ['prices'], range)),
+    await collectTargetPrices(day, companies),
     await collectPerShareFigures(day, companies, getStatements),
   ];
 }
@@ -62,6 +63,10 @@ async function readCompanies({ inputs, clock }: Run): Promise<UsCandidate[]> {
   const universe = securities && (await inputs.read('usUniverse', securities.date));
   const codes = new Set(securities?.value.map(({ code }) => code));
   return universe?.candidates.filter(({ code }) => codes.has(code)) ?? [];
+}
+
+async function collectCurrentOnlyInputs(day: DayRun): Promise<StepResult[]> {
+  return [await collectTargetPrices(day, await readCompanies(day))];
 }
 
 /** The SEC lists filings by company. One that fails is asked again within the range's overlap. */
@@ -90,6 +95,7 @@ export const US_PIPELINE: RegionPipeline = {
   getDueTime,
   getExpiryTime,
   collectInputs,
+  collectCurrentOnlyInputs,
   fetchFilings,
   followUpTasks: { news: syncUsNews },
 };

@@ -3,7 +3,7 @@ import { differenceWith, isEqual } from 'es-toolkit';
 import { getSplitFactor } from '../../scoring/splitBasis';
 import type { DailyPrice } from '../../sources/marketHistory';
 import { selectChangedFigures } from '../inputs/perShareFigures';
-import { LOOKBACK_DAY_COUNTS, type FactLookup } from '../inputs/stockFacts';
+import { loadStockFacts, LOOKBACK_DAY_COUNTS, type FactLookup } from '../inputs/stockFacts';
 import { createRotation, WEEKLY_ROTATION_PERIOD } from '../rotation';
 import { fetchOptionalInput, type DayRun } from '../run';
 import { fetchPerStock, runStockStep, type StepResult } from '../stockStep';
@@ -112,12 +112,12 @@ export function collectPerShareFigures(
 }
 
 /** The portal recomputes a target about weekly, so it is restated on the day's split basis. */
-export function collectTargetPrices(
+export async function collectTargetPrices(
   day: DayRun,
   companies: UsCandidate[],
-  getFacts: FactLookup,
 ): Promise<StepResult> {
-  const { providers, date } = day;
+  const { providers, inputs, date } = day;
+  const getFacts = await loadStockFacts(inputs, ['prices'], { startDate: date, endDate: date });
   return runStockStep(day, {
     name: 'targetPrices',
     stocks: companies,
@@ -126,7 +126,10 @@ export function collectTargetPrices(
     fetchFacts: fetchPerStock(async (stock) => {
       const target = await providers.usPortal.fetchTargetPrice(stock);
       if (!target) return {};
-      const splitFactor = getSplitFactor(getFacts(stock.code).prices, target.date, date);
+      const { prices } = getFacts(stock.code);
+      // Without the day's price its split basis is unknown, so the target keeps its own date.
+      if (target.date < date && prices.at(-1)?.date !== date) return { targetPrices: [target] };
+      const splitFactor = getSplitFactor(prices, target.date, date);
       return { targetPrices: [{ date, value: target.value * splitFactor }] };
     }),
   });

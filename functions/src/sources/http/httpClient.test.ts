@@ -4,11 +4,13 @@ import type { AddressInfo } from 'node:net';
 import { inspect } from 'node:util';
 import { mapValues } from 'es-toolkit';
 import { afterEach, expect, test, vi } from 'vitest';
+import { z } from 'zod';
 import { PRODUCTION_CONNECTION } from '../productionConnection';
 import { SourceError } from '../sourceError';
-import type { ConnectionSettings, HostSettings } from '../sourceSettings';
+import type { ConnectionSettings, DroppedRowsListener, HostSettings } from '../sourceSettings';
 import { createHttpClient, type HttpClient } from './httpClient';
-import { decodeJson } from './parseJson';
+import { decodeJson, parseJson } from './parseJson';
+import { createRowsSchema } from './wireValues';
 
 const KEY = 'secret-key-0123456789';
 const REQUEST = {
@@ -23,6 +25,7 @@ let server: Server | undefined;
 function createClient(
   fetch: ConnectionSettings['fetch'],
   overrides: Partial<HostSettings> = {},
+  onDroppedRows?: DroppedRowsListener,
 ): HttpClient {
   const hosts = mapValues(PRODUCTION_CONNECTION.hosts, (hostSettings) => ({
     ...hostSettings,
@@ -33,6 +36,7 @@ function createClient(
   return createHttpClient('openDart', {
     credentials: { krxKey: '', openDartKey: KEY, ecosKey: '', secContact: '' },
     connection: { hosts, fetch, retryLimit: 2, retryDelayMs: 0 },
+    onDroppedRows,
   });
 }
 
@@ -49,6 +53,23 @@ async function createLoopbackClient(
 afterEach(() => {
   vi.useRealTimers();
   server?.close().closeAllConnections();
+});
+
+test('reports the dropped rows of each response separately, without the key', async () => {
+  const fetch = vi
+    .fn()
+    .mockResolvedValueOnce(Response.json([{ a: 1 }, { [KEY]: 'text' }, null, { a: 2 }]))
+    .mockResolvedValueOnce(Response.json([{ a: 3 }]));
+  const onDroppedRows = vi.fn();
+  const client = createClient(fetch, {}, onDroppedRows);
+  const schema = createRowsSchema(z.record(z.string(), z.number({ error: 'expected a number' })));
+  const request = { ...REQUEST, parseBody: (body: Uint8Array) => parseJson(schema, body) };
+  await Promise.all([client.fetchResult(request), client.fetchResult(request)]);
+  expect(onDroppedRows).toHaveBeenCalledExactlyOnceWith({
+    endpoint: 'openDart list',
+    rowCount: 2,
+    cause: '[key]: expected a number',
+  });
 });
 
 test('retries an invalid body inside HTTP 200', async () => {

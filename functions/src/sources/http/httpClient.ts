@@ -4,6 +4,8 @@ import PQueue from 'p-queue';
 import { isFatalSourceError, SourceError, type SourceErrorReason } from '../sourceError';
 import type { SourceHost, SourceSettings } from '../sourceSettings';
 import { downloadResponse } from './downloadResponse';
+import { collectDroppedRows } from './droppedRows';
+import { formatIssues } from './parseJson';
 
 /** Naver and OpenDART refuse a request without a browser-style value. */
 const USER_AGENT = 'Mozilla/5.0 (compatible; Yukgak/1.0)';
@@ -54,7 +56,7 @@ function createSharedController(): AbortController {
 /** All requests to `host` share one queue, and every attempt counts against its rate limit. */
 export function createHttpClient(
   host: SourceHost,
-  { connection, credentials }: SourceSettings,
+  { connection, credentials, onDroppedRows }: SourceSettings,
 ): HttpClient {
   const hostSettings = connection.hosts[host];
   const queue = new PQueue({
@@ -65,12 +67,30 @@ export function createHttpClient(
   const keys = [credentials.krxKey, credentials.openDartKey, credentials.ecosKey].filter(Boolean);
   let pendingController = createSharedController();
 
+  /** A source can echo the key in its own error message. */
+  function redactKeys(text: string): string {
+    return keys.reduce((redactedText, key) => redactedText.replaceAll(key, '[key]'), text);
+  }
+
   function createSafeError(error: unknown, endpoint: string): SourceError {
     const { reason, detail } =
       error instanceof SourceError ? error : new SourceError('invalidResponse', String(error));
-    // A source can echo the key in its own error message.
-    const safeDetail = keys.reduce((text, key) => text.replaceAll(key, '[key]'), detail);
-    return new SourceError(reason, safeDetail, `${host} ${endpoint}`);
+    return new SourceError(reason, redactKeys(detail), `${host} ${endpoint}`);
+  }
+
+  async function parseAndReportRows<TResult>(
+    response: Response,
+    request: SourceRequest<TResult>,
+  ): Promise<TResult> {
+    const { result, rowErrors } = await collectDroppedRows(() => parseResponse(response, request));
+    if (rowErrors[0]) {
+      onDroppedRows?.({
+        endpoint: `${host} ${request.endpoint}`,
+        rowCount: rowErrors.length,
+        cause: redactKeys(formatIssues(rowErrors[0])),
+      });
+    }
+    return result;
   }
 
   async function fetchResult<TResult>(request: SourceRequest<TResult>): Promise<TResult> {
@@ -96,7 +116,7 @@ export function createHttpClient(
         hooks: {
           afterResponse: [
             async (_request, _options, response) => {
-              result = await parseResponse(response, request);
+              result = await parseAndReportRows(response, request);
             },
           ],
         },

@@ -17,14 +17,18 @@ export function decodeJson(body: Uint8Array): unknown {
   }
 }
 
+export function formatIssues({ issues }: z.ZodError): string {
+  return issues
+    .slice(0, REPORTED_ISSUE_COUNT)
+    .map((issue) => `${issue.path.join('.') || 'body'}: ${issue.message}`)
+    .join('; ');
+}
+
 /** Throws a `SourceError` that names the fields which break `schema`. */
 export function validateValue<TOutput>(schema: z.ZodType<TOutput>, value: unknown): TOutput {
   const result = schema.safeParse(value);
   if (result.success) return result.data;
-  const issues = result.error.issues
-    .slice(0, REPORTED_ISSUE_COUNT)
-    .map((issue) => `${issue.path.join('.') || 'body'}: ${issue.message}`);
-  throw new SourceError('invalidResponse', issues.join('; '));
+  throw new SourceError('invalidResponse', formatIssues(result.error));
 }
 
 export function parseJson<TOutput>(schema: z.ZodType<TOutput>, body: Uint8Array): TOutput {

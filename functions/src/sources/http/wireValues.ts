@@ -1,6 +1,7 @@
 import { isIsoDate, type IsoDate } from '@yukgak/domain/dates';
 import { decodeHTMLStrict } from 'entities';
 import { z } from 'zod';
+import { recordDroppedRow } from './droppedRows';
 
 const MISSING_MARKS = ['', '-', 'N/A'];
 const NUMBER_PATTERN = /^([+-]?(?:\d[\d,]*(?:\.\d+)?|\.\d+))\s*[배원%]?$/;
@@ -60,7 +61,11 @@ export function createRowsSchema<TRow>(rowSchema: z.ZodType<TRow>): z.ZodType<TR
   return z
     .array(z.unknown())
     .transform((rows) => {
-      const validRows = rows.filter((row) => rowSchema.safeParse(row).success);
+      const validRows = rows.filter((row) => {
+        const { success, error } = rowSchema.safeParse(row);
+        if (error) recordDroppedRow(error);
+        return success;
+      });
       return validRows.length >= rows.length / 2 ? validRows : rows;
     })
     .pipe(z.array(rowSchema));

@@ -13,9 +13,9 @@ const LAST_ESTIMATE_ROW = '발표직전(E)';
 const EARLIER_ESTIMATE_ROW_PATTERN = /^\d개월전\(E\)$/;
 const ANNOUNCED_COLUMNS = ['FY_2', 'FY_1', 'FY0'];
 
-/** Three months, one month and one week before `DT`. */
+/** Three months, one month and one week before `DT`, with a month taken as 30 days. */
 const LOOKBACK_COLUMNS = [
-  { column: 'VAL4', dayCount: 91 },
+  { column: 'VAL4', dayCount: 90 },
   { column: 'VAL3', dayCount: 30 },
   { column: 'VAL2', dayCount: 7 },
 ] as const;
