@@ -24,7 +24,7 @@ test('a Google account signs in, survives a relaunch, and is deleted after confi
   await expect(backend.auth.getUser(uid)).rejects.toMatchObject({ code: 'auth/user-not-found' });
 });
 
-test('the sheet words the refusals of Auth, resets a password and creates an account', async ({
+test('a user whose password is refused can ask for a reset link', async ({
   page,
   backend,
   text,
@@ -41,10 +41,23 @@ test('the sheet words the refusals of Auth, resets a password and creates an acc
   await getButton(page, account.forgotPassword).click();
   await getButton(page, account.modes.resetPassword.submit).click();
   await expect(page.getByText(`If ${user.email} has an account`)).toBeVisible();
+});
 
+test('an account is created only for an unused email', async ({
+  page,
+  backend,
+  text,
+  expectedConsoleErrors,
+}) => {
+  expectedConsoleErrors.push(FAILED_REQUEST_ERROR);
+  const { account } = text;
+  const user = await backend.createUser();
+  await page.goto('/watchlist');
+  await getButton(page, account.signIn).click();
   await getButton(page, account.switchToCreate).click();
   await submitSignIn(page, text, user);
   await expect(page.getByText(account.errors.emailInUse)).toBeVisible();
+
   await submitSignIn(page, text, { ...user, email: `${randomUUID()}@example.com` });
   await expect(page.getByText(text.watchlist.empty.title)).toBeVisible();
 });

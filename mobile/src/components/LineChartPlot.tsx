@@ -8,6 +8,7 @@ import {
   buildAreaPath,
   buildLinePath,
   getChartX,
+  getChartY,
   getValueDomain,
   projectValues,
 } from './chartGeometry';
@@ -43,6 +44,8 @@ export function LineChartPlot({
   const { width, height, inset } = frame;
   const color = colors[series.color];
   const points = projectValues(series.values, series.domain, frame);
+  // A series that can be negative is filled to zero; any other, to the bottom of the plot.
+  const baselineY = getChartY(Math.max(0, series.domain.minimum), series.domain, frame);
   const activeIndex = selectedIndex ?? points.length - 1;
   const activePoint = points[activeIndex];
   const cursorX = getChartX(activeIndex, points.length, frame);
@@ -58,7 +61,7 @@ export function LineChartPlot({
       {[inset, height / 2, height - inset].map((y) => (
         <Line key={y} x1={inset} x2={width - inset} y1={y} y2={y} stroke={colors.border} />
       ))}
-      <Path d={buildAreaPath(points, height - inset)} fill={`url(#${gradientId})`} />
+      <Path d={buildAreaPath(points, baselineY)} fill={`url(#${gradientId})`} />
       {secondarySeries && (
         <Path
           d={buildLinePath(

@@ -120,6 +120,7 @@ export function ScreenResults({
 const styles = StyleSheet.create({
   controls: { marginTop: spacing.sm },
   summary: {
+    marginBottom: spacing.xs,
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',
     flexWrap: 'wrap',

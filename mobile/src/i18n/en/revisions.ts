@@ -10,6 +10,7 @@ export const revisions = {
     up: 'No ranked stock had its estimates raised.',
     down: 'No ranked stock had its estimates cut.',
   },
+  errorTitle: 'Couldn’t load the revisions',
   estimateChange: 'from {{earlier}} to {{later}}',
   locked: 'See up to {{listLength}} with PRO',
 };

@@ -73,7 +73,7 @@ export const stock = {
     preferredShare: 'Preferred share',
     spac: 'SPAC',
     fund: 'Fund or REIT',
-    halted: 'No trades',
+    halted: 'Not traded',
     newListing: 'Newly listed',
     insufficientData: 'Not enough data',
     delisted: 'Delisted',

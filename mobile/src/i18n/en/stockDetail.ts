@@ -30,7 +30,7 @@ export const stockDetail = {
     spac: 'A SPAC has no business of its own yet, so there are no earnings to measure.',
     fund: 'The statements of funds and REITs can’t be compared with those of operating companies.',
     halted:
-      'None were recorded on the last trading day, so trading may be halted. Scores resume with the next trade.',
+      'No trade was recorded on the last trading day, so the stock may be halted. Scores resume with the next trade.',
     newListing: 'A first score needs 20 trading days of prices.',
     insufficientData: 'A score needs at least four of the six parts, and fewer could be measured.',
     delisted: 'This stock no longer trades, so its score is no longer updated.',

@@ -11,6 +11,7 @@ export const revisions: typeof english = {
     up: '추정치가 오른 선정 종목이 없어요.',
     down: '추정치가 내린 선정 종목이 없어요.',
   },
+  errorTitle: '컨센서스 변화를 불러오지 못했어요',
   estimateChange: '4주 전 {{earlier}}, 지금 {{later}}',
   locked: 'PRO로 {{listLength}}개까지 보기',
 };

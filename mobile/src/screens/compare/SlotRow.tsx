@@ -10,6 +10,7 @@ import { ScoreText } from '../../components/ScoreText';
 import { useDescribeStock } from '../../components/useDescribeStock';
 import { useFormat } from '../../components/useFormat';
 import { useFormatStanding } from '../../components/useFormatStanding';
+import { useMarketName } from '../../components/useMarketName';
 import { useOpenStock } from '../../components/useOpenStock';
 import { useTheme } from '../../theme/theme';
 import { radii, spacing } from '../../theme/tokens';
@@ -33,6 +34,7 @@ export function SlotRow({ slot: { code, color, query }, onRemove }: SlotRowProps
   const { getName } = useFormat();
   const describeStock = useDescribeStock();
   const openStock = useOpenStock();
+  const getMarketName = useMarketName();
   const formatStanding = useFormatStanding();
   const stock = query.currentData;
   const name = stock ? getName(stock) : code;
@@ -44,7 +46,7 @@ export function SlotRow({ slot: { code, color, query }, onRemove }: SlotRowProps
       const standing = unscoredReason
         ? t(`stock:unscoredReasons.${unscoredReason}`)
         : score && formatStanding(score);
-      const subtitle = joinDetails(standing, market, code);
+      const subtitle = joinDetails(standing, getMarketName(market), code);
       return (
         <Touchable
           accessibilityLabel={describeStock({ ...stock, total }, subtitle)}

@@ -38,7 +38,7 @@ export function MarketGauges({ marketIndex }: { marketIndex: MarketIndex }): Rea
             <Text size={12} color="muted">
               {t(`marketIndexes.${indexId}`)}
             </Text>
-            <View style={styles.readingRow}>
+            <View style={[styles.readingRow, isNarrowScreen && styles.centered]}>
               <View style={isNarrowScreen ? undefined : styles.reading}>
                 <Text size={24} weight="semibold" mono>
                   {marketIndex[indexId] ?? '–'}
@@ -61,6 +61,7 @@ const useStyles = createUseStyles(({ colors }) => ({
   separator: { width: 1, backgroundColor: colors.border },
   gauge: { flex: 1 },
   readingRow: { flexDirection: 'row', alignItems: 'flex-start', justifyContent: 'space-between' },
+  centered: { alignItems: 'center' },
   reading: {
     flexShrink: 1,
     flexDirection: 'row',

@@ -10,6 +10,7 @@ import { joinDetails } from '../../components/joinDetails';
 import { ScoreText } from '../../components/ScoreText';
 import { useDescribeStock } from '../../components/useDescribeStock';
 import { useFormat } from '../../components/useFormat';
+import { useMarketName } from '../../components/useMarketName';
 import { useOpenStock } from '../../components/useOpenStock';
 import { spacing } from '../../theme/tokens';
 import { Card } from '../../ui/Card';
@@ -18,12 +19,15 @@ import { Text } from '../../ui/Text';
 export const ScoreCard = memo(function ScoreCard({ card }: { card: StockCard }): ReactElement {
   const { t } = useTranslation('stock');
   const { getName, localize } = useFormat();
+  const getMarketName = useMarketName();
   const describeStock = useDescribeStock();
   const openStock = useOpenStock();
   const summary = localize(card.shortSummary, card.shortSummaryKo);
-  const listing = card.usGroup
-    ? `${card.market} · ${card.code} · ${t(`usGroups.${card.usGroup}`)}`
-    : card.market;
+  const listing = joinDetails(
+    getMarketName(card.market),
+    card.usGroup && card.code,
+    card.usGroup && t(`usGroups.${card.usGroup}`),
+  );
 
   return (
     <Card

@@ -84,6 +84,7 @@ export function IndustryMapScreen(): ReactElement {
         </View>
         <QueryView
           query={query}
+          errorTitle={t('errorTitle')}
           skeleton={
             <SkeletonGroup style={styles.grid}>
               {INDUSTRY_IDS.map((industryId) => (

@@ -49,6 +49,7 @@ export function InvestorFlowScreen(): ReactElement {
         ListEmptyComponent={
           <QueryView
             query={query}
+            errorTitle={t('errorTitle')}
             skeleton={
               <SkeletonGroup style={styles.skeleton}>
                 <Skeleton height={38} radius={radii.xl} />

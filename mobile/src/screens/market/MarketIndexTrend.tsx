@@ -2,7 +2,7 @@ import type { MarketIndex } from '@yukgak/domain/documents/market';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, Line, Path } from 'react-native-svg';
+import Svg, { Line } from 'react-native-svg';
 
 import { getChartY, getValueDomain, projectValues } from '../../components/chartGeometry';
 import { MARKET_INDEX_COLORS, MARKET_INDEX_IDS } from '../../components/market/marketIndexSeries';

@@ -37,6 +37,7 @@ export function MarketIndexScreen(): ReactElement {
         />
         <QueryView
           query={query}
+          errorTitle={t('errorTitle')}
           skeleton={
             <SkeletonGroup style={styles.skeleton}>
               <Skeleton height={290} radius={radii.lg} />

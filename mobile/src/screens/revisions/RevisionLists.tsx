@@ -95,7 +95,11 @@ export function RevisionLists({ date, counts, snapshotQuery }: RevisionListsProp
         }
         ListEmptyComponent={
           <View style={styles.fallback}>
-            <QueryFallback query={listsQuery} skeleton={<RevisionsSkeleton />} />
+            <QueryFallback
+              query={listsQuery}
+              errorTitle={t('errorTitle')}
+              skeleton={<RevisionsSkeleton />}
+            />
           </View>
         }
         ListFooterComponent={revisions && <Disclaimer isFull />}

@@ -27,7 +27,11 @@ export function RevisionsScreen(): ReactElement {
         />
       ) : (
         <ScrollContent onRefresh={snapshotQuery.refetch}>
-          <QueryView query={snapshotQuery} skeleton={<RevisionsSkeleton hasCounts />}>
+          <QueryView
+            query={snapshotQuery}
+            errorTitle={t('errorTitle')}
+            skeleton={<RevisionsSkeleton hasCounts />}
+          >
             {() => <NotPublishedState onRetry={snapshotQuery.refetch} />}
           </QueryView>
         </ScrollContent>

@@ -11,6 +11,7 @@ import { QueryView } from '../../components/QueryView';
 import { StockListSkeleton } from '../../components/StockListSkeleton';
 import { StockRow } from '../../components/StockRow';
 import { useFormatStanding } from '../../components/useFormatStanding';
+import { useMarketName } from '../../components/useMarketName';
 import { useOpenStock } from '../../components/useOpenStock';
 import { replaceQueryData } from '../../store/queryState';
 import { useScreener } from '../../store/screeners';
@@ -26,6 +27,7 @@ export function PeersSection({ stock }: { stock: StockDocument }): ReactElement 
   const { t } = useTranslation('stockDetail');
   const navigation = useAppNavigation();
   const openStock = useOpenStock();
+  const getMarketName = useMarketName();
   const formatStanding = useFormatStanding();
   const query = useScreener(getRegion(stock.market));
   const screener = query.currentData;
@@ -69,7 +71,7 @@ export function PeersSection({ stock }: { stock: StockDocument }): ReactElement 
                 <StockRow
                   key={row.code}
                   stock={row}
-                  subtitle={joinDetails(formatStanding(row), row.market, row.code)}
+                  subtitle={joinDetails(formatStanding(row), getMarketName(row.market), row.code)}
                   onPress={openStock}
                 />
               ))}

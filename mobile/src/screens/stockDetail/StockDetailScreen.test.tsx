@@ -252,7 +252,7 @@ describe('unscored stocks', () => {
     await renderStock({ score: buildDailyScore({ date: '2026-11-20' }), unscoredReason: 'halted' });
 
     expect(screen.getByText('Last score · Nov 20')).toBeOnTheScreen();
-    expect(screen.getByText(/^No trades/)).toBeOnTheScreen();
+    expect(screen.getByText(/^Not traded/)).toBeOnTheScreen();
   });
 });
 

@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import type { StockPreview } from '../../app/routes';
 import { ChangeText } from '../../components/ChangeText';
 import { useFormat } from '../../components/useFormat';
+import { useMarketName } from '../../components/useMarketName';
 import { spacing } from '../../theme/tokens';
 import { Text } from '../../ui/Text';
 import { TextSpan } from '../../ui/TextSpan';
@@ -18,8 +19,12 @@ interface StockHeadingProps {
 
 export function StockHeading({ preview, stock }: StockHeadingProps): ReactElement {
   const { getName, getIndustryName, formatPrice } = useFormat();
+  const getMarketName = useMarketName();
   const { code, market, industryId } = preview;
-  const listing = [market, industryId && getIndustryName(industryId)].filter(Boolean);
+  const listing = [
+    market && getMarketName(market),
+    industryId && getIndustryName(industryId),
+  ].filter(Boolean);
   return (
     <View style={styles.row}>
       <View style={styles.names}>

@@ -70,8 +70,9 @@ export const WatchRow = memo(function WatchRow({
       ? t(`stock:unscoredReasons.${stock.unscoredReason}`)
       : formatStanding(stock),
   );
+  const dayChange = stock.delta || null;
   const dayChangeText =
-    stock.delta === null ? undefined : `${t('dayChange')} ${describeChange(stock.delta)}`;
+    dayChange === null ? undefined : `${t('dayChange')} ${describeChange(dayChange)}`;
   const isExpiring = daysLeft !== null && daysLeft <= EXPIRY_WARNING_DAY_COUNT;
 
   return (
@@ -93,8 +94,8 @@ export const WatchRow = memo(function WatchRow({
             {getName(stock)}
           </Text>
           <Text size={12} color="secondary">
-            {joinDetails(standing, stock.delta !== null && t('dayChange'))}{' '}
-            <ChangeText value={stock.delta} />
+            {joinDetails(standing, dayChange !== null && t('dayChange'))}{' '}
+            <ChangeText value={dayChange} />
           </Text>
           <Text size={12} color="muted">
             {addedText}
