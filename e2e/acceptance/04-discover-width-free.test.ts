@@ -13,7 +13,7 @@ test('4. Discover width, free: a drag to 50–60 stops at 20 points wide, with a
   await dragScoreThumb(page, 'maximum', 60);
 
   await expect(page.getByText('50 – 70')).toBeVisible();
-  const toast = page.getByRole('alert').filter({ hasText: 'at least 20 points wide' });
+  const toast = page.getByRole('alert').filter({ hasText: 'under 20 points' });
   await expect(toast.getByRole('button', { name: 'See PRO' })).toBeVisible();
   expect(network.firestoreRequests).toHaveLength(requestCount);
 });
