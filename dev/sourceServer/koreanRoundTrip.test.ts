@@ -204,9 +204,10 @@ describe('consensus', () => {
 
   test('gives the estimates of a week, a month and three months ago', async () => {
     const [stock] = securities;
-    const expected = [90, 30, 7].map((dayCount) =>
-      stock?.estimates.find(({ date }) => date === addDays(DATE, -dayCount)),
-    );
+    const expected = [90, 30, 7].map((dayCount) => {
+      const date = addDays(DATE, -dayCount);
+      return { ...stock?.estimates.findLast((snapshot) => snapshot.date <= date), date };
+    });
     const actual = await consensus.fetchEarlierEstimates(stock?.security.code ?? '', [
       '2026-12-31',
       '2027-12-31',

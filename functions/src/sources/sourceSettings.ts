@@ -40,7 +40,7 @@ export interface SourceCredentials {
 }
 
 /** The invalid rows that were left out of one response. It holds no URL and no key. */
-export interface DroppedRows {
+interface DroppedRows {
   endpoint: string;
   rowCount: number;
   /** Of the first row. */
