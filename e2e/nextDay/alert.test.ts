@@ -1,14 +1,22 @@
 import type { InboxNotification } from '@yukgak/domain/documents/users';
+import type { Backend } from '../support/backend';
 import { getButton, runDevAction } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 import { signIn } from '../support/signIn';
 import { listUserDocumentIds, seedAlerts } from '../support/userData';
+
+/** Every browser has the same push token, so the messages of earlier tests' users would arrive too. */
+async function clearPushTokens({ firestore }: Backend): Promise<void> {
+  const { docs } = await firestore.collectionGroup('alerts').get();
+  await Promise.all(docs.map(({ ref }) => ref.update({ pushToken: null })));
+}
 
 test('a score change reaches the device and the inbox, and opens its stock', async ({
   page,
   backend,
   text,
 }) => {
+  await clearPushTokens(backend);
   const user = await backend.createUser();
   const [firstCode = '', ...otherCodes] = (await backend.readHome()).cards
     .slice(0, 40)
