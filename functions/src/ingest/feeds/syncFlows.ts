@@ -20,8 +20,9 @@ export async function syncMarketFlows({ firestore, providers, lease }: Run): Pro
 export function syncStockFlows(run: Run): Promise<void> {
   return syncStockFeed(run, {
     name: 'stockFlows',
-    async fetchItems({ code }, { date, isFullSync }) {
-      const dayCount = isFullSync ? FULL_DAY_COUNT : RECENT_DAY_COUNT;
+    async fetchItems({ code, isInPool }, { date, isFullSync }) {
+      // A stock outside the pool waits a week for its turn, or longer after a failure.
+      const dayCount = isInPool && !isFullSync ? RECENT_DAY_COUNT : FULL_DAY_COUNT;
       const flows = await run.providers.portal.fetchStockFlows(code, dayCount);
       return flows.filter((flow) => flow.date <= date);
     },

@@ -6,11 +6,9 @@ import { chunk, shuffle } from 'es-toolkit';
 import { publishNews, readListedStocks } from '../../publish/publishFeeds';
 import { fetchEach } from '../fetchEach';
 import type { FeedCursor, StockFeedName } from '../lease';
-import { createRotation } from '../rotation';
+import { createRotation, WEEKLY_ROTATION_PERIOD } from '../rotation';
 import { assertBeforeDeadline, type Run } from '../run';
 
-/** Stocks outside the pool are fetched on every third trading day. */
-const ROTATION_PERIOD = 3;
 const BATCH_SIZE = 100;
 const FINISHED_INDEX = -1;
 /** Older articles were stored by an earlier sync, across a holiday week too. */
@@ -30,7 +28,10 @@ function openCursor({ region, lease }: Run, name: StockFeedName, date: IsoDate):
   return { date, isFullSync: !isContinuous, nextIndex: 0 };
 }
 
-/** Runs once after each day's scores, the pool first. A stock that fails waits for its next turn. */
+/**
+ * Runs once after each day's scores: the pool first, then a fifth of the other stocks. A stock that
+ * fails waits for its next turn.
+ */
 export async function syncStockFeed<TItem>(run: Run, feed: StockFeed<TItem>): Promise<void> {
   const { firestore, lease, logger, region } = run;
   const date = lease.checkpoint.publishedDate;
@@ -38,7 +39,7 @@ export async function syncStockFeed<TItem>(run: Run, feed: StockFeed<TItem>): Pr
   const cursor = openCursor(run, feed.name, date);
   if (cursor.nextIndex === FINISHED_INDEX) return;
 
-  const isInRotation = createRotation({ region, date }, ROTATION_PERIOD);
+  const isInRotation = createRotation({ region, date }, WEEKLY_ROTATION_PERIOD);
   const isDaily = ({ isInPool, rank }: ScreenerRow): boolean => isInPool || rank !== null;
   const stocks = [...(await readListedStocks(firestore, region)).values()]
     .filter(({ unscoredReason }) => unscoredReason !== 'delisted')
