@@ -1,7 +1,8 @@
+import { buildScreenerRow } from '@yukgak/domain/testing/buildScreenerRow';
 import type { AlertPreference, WatchItem } from '@yukgak/domain/documents/users';
 import { millisecondsInDay } from 'date-fns/constants';
 
-import { TEST_TIME } from './documents';
+import { buildScreener, TEST_TIME } from './documents';
 import { TEST_USER } from './fakeAuth';
 
 export const USER_PATH = `users/${TEST_USER.uid}`;
@@ -31,4 +32,13 @@ export function buildAlertDocument(
       ...overrides,
     },
   };
+}
+
+/** `itemCount` watch items, and the screener that lists their stocks. */
+export function buildWatchlist(itemCount: number): Record<string, object> {
+  const codes = Array.from({ length: itemCount }, (_, index) => String(index + 1).padStart(6, '0'));
+  return Object.assign(
+    { 'screeners/KR': buildScreener(codes.map((code) => buildScreenerRow({ code }))) },
+    ...codes.map((code) => buildWatchDocument(code)),
+  );
 }

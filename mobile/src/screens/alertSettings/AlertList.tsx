@@ -51,6 +51,8 @@ export function AlertList({ uid }: { uid: string }): ReactElement {
   return (
     <>
       <List
+        // FlashList draws no more rows once it has been emptied behind another screen.
+        key={String(stockAlerts.length > 0)}
         data={namedAlerts}
         keyExtractor={({ code }) => code}
         renderItem={({ item }) => <AlertRow alert={item} onEdit={setEditedAlert} />}
