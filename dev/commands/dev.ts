@@ -22,11 +22,12 @@ function parsePort(text: string): number {
   return port;
 }
 
-function createInterruptSignal(): AbortSignal {
+function createInterruptController(): AbortController {
   const controller = new AbortController();
-  for (const signalName of ['SIGINT', 'SIGTERM', 'SIGHUP'])
+  for (const signalName of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
     process.on(signalName, () => controller.abort(new Error('Interrupted.')));
-  return controller.signal;
+  }
+  return controller;
 }
 
 async function runDevServers({ data, lan, port }: DevOptions): Promise<void> {
@@ -35,32 +36,36 @@ async function runDevServers({ data, lan, port }: DevOptions): Promise<void> {
   const market = data ? await createCsvMarket(data) : createSampleMarket();
   const cacheDirectory = await getSeedCacheDirectory(market.seedDate, data);
 
-  const signal = createInterruptSignal();
-  const host = lan ? '0.0.0.0' : LOOPBACK_HOST;
-  const backend = await startBackend({
-    market,
-    ports,
-    host,
-    cacheDirectory,
-    log: console.log,
-    signal,
+  const controller = createInterruptController();
+  const { signal } = controller;
+  const bundler = runExpo(['start', `--port=${port}`, lan ? '--lan' : '--localhost'], {
+    cwd: path.join(ROOT_DIRECTORY, 'dev'),
+    // Headless mode turns off the Bonjour announcement and the DevTools download.
+    env: { EXPO_UNSTABLE_HEADLESS: '1' },
+    stdio: 'inherit',
+    cancelSignal: signal,
+    reject: false,
   });
   try {
+    const host = lan ? '0.0.0.0' : LOOPBACK_HOST;
+    const backend = await startBackend({
+      market,
+      ports,
+      host,
+      cacheDirectory,
+      log: console.log,
+      signal,
+    });
     console.log(
       `Scores of ${market.seedDate} are published. Browser preview: http://localhost:${port}`,
     );
-    const expo = await runExpo(['start', `--port=${port}`, lan ? '--lan' : '--localhost'], {
-      cwd: path.join(ROOT_DIRECTORY, 'dev'),
-      // Headless mode turns off the Bonjour announcement and the DevTools download.
-      env: { EXPO_UNSTABLE_HEADLESS: '1' },
-      stdio: 'inherit',
-      cancelSignal: signal,
-      reject: false,
-    });
-    if (expo.failed && !signal.aborted)
+    const { failed } = await bundler;
+    await backend.stop();
+    if (failed && !signal.aborted)
       throw new Error('The Expo dev server failed; its output is above.');
   } finally {
-    await backend.stop();
+    controller.abort();
+    await bundler;
   }
 }
 
