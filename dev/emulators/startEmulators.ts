@@ -3,15 +3,20 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { execa } from 'execa';
 import { CACHE_DIRECTORY } from '../paths';
-import { DEV_PROJECT_ID } from '../ports';
+import { DEV_PROJECT_ID, LOOPBACK_HOST } from '../ports';
 import { writeEmulatorProject, type EmulatorProject } from './emulatorProject';
 import { prepareCliEnvironment } from './loopback';
 import { findProgram, SetupError } from './prerequisites';
 
 const READY_MESSAGE = 'All emulators ready';
+const FIRESTORE_READY_MESSAGE = 'websocket is running';
 const DOWNLOAD_MESSAGE = 'downloading cloud-firestore-emulator';
-/** A full seed holds 1.6 GB. Java's default limit, a quarter of the memory, is too low or wasteful. */
-const JAVA_TOOL_OPTIONS = '-Xmx3g';
+/**
+ * A full seed holds 1.5 GB, and Java's default limit is a quarter of the memory. An import only adds
+ * long-lived objects, so they are promoted at once and marked late.
+ */
+const JAVA_TOOL_OPTIONS =
+  '-Xms4g -Xmx4g -XX:MaxTenuringThreshold=0 -XX:-G1UseAdaptiveIHOP -XX:InitiatingHeapOccupancyPercent=75';
 const FAILURE_LOG_PATH = path.join(CACHE_DIRECTORY, 'emulators.log');
 
 export interface EmulatorOptions extends EmulatorProject {
@@ -34,6 +39,12 @@ async function createStartError(output: string): Promise<SetupError> {
   }
   await writeFile(FAILURE_LOG_PATH, output);
   return new SetupError(`The emulators did not start. Their output is in ${FAILURE_LOG_PATH}.`);
+}
+
+async function probeFirestore(port: number): Promise<void> {
+  const documentsUrl = `http://${LOOPBACK_HOST}:${port}/v1/projects/${DEV_PROJECT_ID}/databases/(default)/documents`;
+  // It fails only when the emulator has stopped, which the caller reports.
+  await Promise.allSettled([fetch(`${documentsUrl}/config/accessWindows`)]);
 }
 
 export async function startEmulators(options: EmulatorOptions): Promise<Emulators> {
@@ -80,10 +91,21 @@ export async function startEmulators(options: EmulatorOptions): Promise<Emulator
     await rm(temporaryDirectory, { recursive: true, force: true });
   }
 
-  const isReady = await new Promise<boolean>((resolve) => {
-    cli.all.on('data', (chunk: Buffer) => chunk.includes(READY_MESSAGE) && resolve(true));
-    void cli.then(() => resolve(false));
-  });
+  /** Resolves to false when the CLI exits without printing `message`. */
+  function waitForMessage(message: string): Promise<boolean> {
+    return new Promise((resolve) => {
+      cli.all.on('data', (chunk: Buffer) => chunk.includes(message) && resolve(true));
+      void cli.then(() => resolve(false));
+    });
+  }
+
+  // Firestore loads an import on its first request, which can run while the functions load.
+  const [isReady] = await Promise.all([
+    waitForMessage(READY_MESSAGE),
+    waitForMessage(FIRESTORE_READY_MESSAGE).then(
+      (isListening) => isListening && probeFirestore(ports.firestore),
+    ),
+  ]);
   if (!isReady) {
     await stop();
     signal?.throwIfAborted();
