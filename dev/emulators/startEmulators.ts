@@ -102,9 +102,9 @@ export async function startEmulators(options: EmulatorOptions): Promise<Emulator
   // Firestore loads an import on its first request, which can run while the functions load.
   const [isReady] = await Promise.all([
     waitForMessage(READY_MESSAGE),
-    waitForMessage(FIRESTORE_READY_MESSAGE).then(
-      (isListening) => isListening && probeFirestore(ports.firestore),
-    ),
+    waitForMessage(FIRESTORE_READY_MESSAGE).then(async (isListening) => {
+      if (isListening) await probeFirestore(ports.firestore);
+    }),
   ]);
   if (!isReady) {
     await stop();
